@@ -1,0 +1,1 @@
+export type PlaybackCommand = 'play' | 'pause' | 'stop' | 'next' | 'previous';
