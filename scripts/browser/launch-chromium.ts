@@ -4,9 +4,9 @@ import path from 'node:path';
 import { chromium, type Browser } from 'playwright-core';
 
 function findChromiumPath(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
-  const executablePath = PATH.split(path.delimiter)
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
     .map((directory) => path.join(directory, 'chromium'))
     .find((candidatePath) => existsSync(candidatePath));
   if (executablePath === undefined) {
