@@ -4,12 +4,6 @@ import { mapZones, type ZoneId, type ZoneState } from './zones';
 /** The receiver's own four groups. The app shows Auto, which is in `pure`, as a fifth. */
 export type SoundModeGroup = 'movie' | 'music' | 'game' | 'pure';
 
-/** An entry of the receiver's live mode list. Its display name is not a command. */
-export interface ListedSoundMode {
-  name: string;
-  isSelected: boolean;
-}
-
 export interface DiracSlot {
   name: string;
   hasFilter: boolean;
@@ -38,8 +32,10 @@ export interface ReceiverState {
   /** As reported, for example `DOLBY AUDIO-DSUR`. Most reported names are not commands. */
   soundMode: string | null;
   soundModeGroup: SoundModeGroup | null;
-  /** The live lists. Some units list only the active group, and some none. */
-  listedSoundModes: Partial<Record<SoundModeGroup, ListedSoundMode[]>>;
+  /** Display names of the receiver's live list. They are not commands, and some units list none. */
+  listedSoundModes: Partial<Record<SoundModeGroup, string[]>>;
+  /** The live list of the active group, which more units report. */
+  activeGroupSoundModes: string[];
   /** Epoch milliseconds; null while the sleep timer is off. */
   sleepEndsAt: number | null;
   settings: SettingValues;
@@ -53,7 +49,6 @@ export interface ReceiverState {
   inputVisibility: Record<string, boolean>;
   /** The limits in the receiver's own menu. Null means off; a missing zone has not reported. */
   receiverLimits: Partial<Record<ZoneId, number | null>>;
-  isMenuOpen: boolean | null;
   friendlyName: string | null;
   reportedModelName: string | null;
 }
@@ -70,6 +65,7 @@ export function createReceiverState(lastKnownState: LastKnownState | null = null
     soundMode: null,
     soundModeGroup: null,
     listedSoundModes: {},
+    activeGroupSoundModes: [],
     sleepEndsAt: null,
     settings: {},
     channelTrims: {},
@@ -87,7 +83,6 @@ export function createReceiverState(lastKnownState: LastKnownState | null = null
     inputNames: {},
     inputVisibility: {},
     receiverLimits: {},
-    isMenuOpen: null,
     friendlyName: null,
     reportedModelName: null,
     ...lastKnownState,

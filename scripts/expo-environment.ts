@@ -1,0 +1,10 @@
+/**
+ * Keeps the Expo CLI on this computer. Without `EXPO_UNSTABLE_HEADLESS` it advertises the dev
+ * server by mDNS; the variable is internal, so check it again when upgrading Expo.
+ */
+export const EXPO_ENVIRONMENT = {
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  BROWSER: 'none',
+};
