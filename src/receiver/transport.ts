@@ -13,6 +13,8 @@ export interface TransportHandlers {
 /** Carries port 23 lines. Pacing, the volume clamp and confirmation happen above it. */
 export interface Transport {
   readonly kind: TransportKind;
+  /** True while a command is in flight. A command written meanwhile is discarded, not queued. */
+  isBusy: () => boolean;
   writeLine: (line: string) => void;
   close: () => void;
 }
