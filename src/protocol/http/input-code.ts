@@ -29,14 +29,12 @@ const AUX_CODES_BY_LABEL: [RegExp, string][] = [
   [/Analog In/i, 'AUXB'],
 ];
 
-/** Stands for the main zone's input in Zone 2 and Zone 3. It is not an input itself. */
-export const FOLLOW_MAIN_CODE = 'SOURCE';
-
 /** Null when `httpName` cannot be a code, or would read as volume, power or mute after `Z2`. */
 export function getInputCode(httpName: string, factoryLabel = httpName): string | null {
-  const auxCode = /^AUX/i.test(httpName)
-    ? AUX_CODES_BY_LABEL.find(([pattern]) => pattern.test(factoryLabel))?.[1]
-    : undefined;
+  const auxCode =
+    /^AUX/i.test(httpName) || httpName === factoryLabel
+      ? AUX_CODES_BY_LABEL.find(([pattern]) => pattern.test(factoryLabel))?.[1]
+      : undefined;
   const code = auxCode ?? INPUT_CODES.get(httpName) ?? httpName.toUpperCase();
   const isValid = /^[A-Z0-9][A-Z0-9 ./-]{0,24}$/.test(code) && !/^(\d+|(MU)?(ON|OFF))$/.test(code);
   return isValid ? code : null;

@@ -1,9 +1,10 @@
 import type { DeviceDescription } from '../../domain/device-description';
+import { FOLLOW_MAIN_INPUT_CODE } from '../../domain/inputs';
 import { findBrand, findCategory, getModelCode } from '../../domain/profiles/model-name';
 import type { Brand } from '../../domain/receiver';
 import { DB_SCALE_MAX_RAW } from '../../domain/volume';
 import { ZONE_IDS } from '../../domain/zones';
-import { FOLLOW_MAIN_CODE, getInputCode } from './input-code';
+import { getInputCode } from './input-code';
 import { parseMacAddress } from './mac-address';
 import { cutElement, getRootName, getText, listChildren, parseElement, readText } from './xml';
 
@@ -52,7 +53,7 @@ function parseInputCodes(zoneXml: string): string[] {
   const codes = listChildren(list, 'Source').flatMap(
     (source) => getInputCode(getText(source, 'FuncName'), getText(source, 'DefaultName')) ?? [],
   );
-  return [...new Set(codes)].filter((code) => code !== FOLLOW_MAIN_CODE);
+  return [...new Set(codes)].filter((code) => code !== FOLLOW_MAIN_INPUT_CODE);
 }
 
 /**

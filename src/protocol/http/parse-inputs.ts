@@ -1,4 +1,5 @@
-import { FOLLOW_MAIN_CODE, getInputCode } from './input-code';
+import { FOLLOW_MAIN_INPUT_CODE } from '../../domain/inputs';
+import { getInputCode } from './input-code';
 import {
   getChild,
   getText,
@@ -19,7 +20,7 @@ type InputEntry<Value> = [code: string | null, value: Value];
 function createRecord<Value>(entries: InputEntry<Value>[]): Record<string, Value> {
   const record: Record<string, Value> = {};
   for (const [code, value] of entries) {
-    if (code !== null && code !== FOLLOW_MAIN_CODE) record[code] = value;
+    if (code !== null && code !== FOLLOW_MAIN_INPUT_CODE) record[code] = value;
   }
   return record;
 }
@@ -63,7 +64,7 @@ export function parseInputsPage(xml: string): InputList | null {
   const usages = listChildren(parseElement(xml, 'SourceDelete'), 'value');
   return createInputList(
     codes.map((code, index) => [code, getName(names[index])]),
-    codes.map((code, index) => [code, getText(usages[index]) !== 'DEL']),
+    usages.map((usage, index) => [codes[index] ?? null, getText(usage) !== 'DEL']),
   );
 }
 

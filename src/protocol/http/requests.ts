@@ -1,5 +1,6 @@
 import type { HttpRequest } from '../../domain/network';
 import type { ZoneId } from '../../domain/zones';
+import { isWritableLine } from '../control/encode-change';
 
 export type GoformRequest = Pick<HttpRequest, 'path' | 'body'>;
 
@@ -44,10 +45,10 @@ export function createStatusPageRequest(zone: ZoneId): GoformRequest {
   return { path: `${STATUS_PAGE_PREFIXES[zone]}XmlStatus.xml` };
 }
 
-/** Runs one port 23 command. Null when `line` is empty or is not printable ASCII. */
+/** Runs one port 23 command. Null when `line` is not a valid command line. */
 export function createCommandRequest(line: string): GoformRequest | null {
-  if (!/^[ -~]+$/.test(line)) return null;
-  // Both are valid in a query, and `SAT/CBL` and `PSMULTEQ:FLAT` are known to work only unencoded.
+  if (!isWritableLine(line)) return null;
+  // Both are valid in a query, and `SAT/CBL` and `PSMULTEQ:FLAT` are known to work unencoded.
   const query = encodeURIComponent(line).replace(/%2F/g, '/').replace(/%3A/g, ':');
   return { path: `/goform/formiPhoneAppDirect.xml?${query}` };
 }

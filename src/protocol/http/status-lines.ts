@@ -1,4 +1,5 @@
 import { listZoneIds, type ZoneId } from '../../domain/zones';
+import { encodeLevel } from '../control/level-codec';
 import type { HttpStatus, ZoneStatus } from './parse-status';
 
 interface ZonePrefixes {
@@ -37,21 +38,17 @@ function formatSwitch(isOn: boolean): string {
   return isOn ? 'ON' : 'OFF';
 }
 
-function formatWholePart(value: number, digitCount: number): string {
-  return String(Math.floor(value)).padStart(digitCount, '0');
+/** A limit is a whole number: `060` is 60. It is not half-step encoded. */
+function formatLimit(limitRaw: number | null): string {
+  return limitRaw === null ? 'OFF' : String(Math.floor(limitRaw)).padStart(3, '0');
 }
 
 function formatZoneLines(status: ZoneStatus, prefixes: ZonePrefixes): string[] {
   const { power, volumeRaw, mute, inputCode, limitRaw, surroundText } = status;
   const lines: string[] = [];
-  if (limitRaw !== undefined) {
-    lines.push(prefixes.limit + (limitRaw === null ? 'OFF' : formatWholePart(limitRaw, 3)));
-  }
+  if (limitRaw !== undefined) lines.push(prefixes.limit + formatLimit(limitRaw));
   if (power !== undefined) lines.push(prefixes.power + formatSwitch(power));
-  if (volumeRaw !== undefined) {
-    const halfStepDigit = Number.isInteger(volumeRaw) ? '' : '5';
-    lines.push(prefixes.volume + formatWholePart(volumeRaw, 2) + halfStepDigit);
-  }
+  if (volumeRaw !== undefined) lines.push(prefixes.volume + encodeLevel(volumeRaw));
   if (mute !== undefined) lines.push(prefixes.mute + formatSwitch(mute));
   if (inputCode !== undefined) lines.push(prefixes.input + inputCode);
   if (surroundText) lines.push(`MS${formatSoundMode(surroundText)}`);

@@ -33,15 +33,18 @@ async function probeSubnet(
 ): Promise<void> {
   const { ipAddress } = await services.networkStatus.getNetworkInfo();
   const remainingHosts = listSubnetHosts(ipAddress);
-  const probeRemainingHosts = async (): Promise<void> => {
+  const probeRemainingHosts = async (workerSignal: AbortSignal): Promise<void> => {
     for (let host = remainingHosts.shift(); host !== undefined; host = remainingHosts.shift()) {
       if (signal.aborted) return;
       if (skippedHosts.has(host)) continue;
-      const receiver = await identifySubnetHost(services, host, signal);
+      const receiver = await identifySubnetHost(services, host, workerSignal);
       if (receiver !== null) onReceiver(receiver);
     }
   };
-  await Promise.all(Array.from({ length: MAX_CONCURRENT_HOST_COUNT }, probeRemainingHosts));
+  // One signal per worker: Node warns about more than 10 listeners on a signal.
+  const workers = Array.from({ length: MAX_CONCURRENT_HOST_COUNT }, () => new AbortController());
+  signal.addEventListener('abort', () => workers.forEach((worker) => worker.abort()));
+  await Promise.all(workers.map((worker) => probeRemainingHosts(worker.signal)));
 }
 
 /** Browses mDNS, then probes the subnet if `shouldProbeSubnet` says so. Reports a host once. */

@@ -1,4 +1,4 @@
-export interface AbortScope {
+interface AbortScope {
   signal: AbortSignal;
   abort: () => void;
 }

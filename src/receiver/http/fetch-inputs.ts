@@ -31,6 +31,22 @@ function createGoformFetcher(
   return (request, parseBody) => fetchDocument(network, { ...options, ...request }, parseBody);
 }
 
+/**
+ * Before 2012, only the main zone's page says which inputs are hidden. It can also list inputs
+ * that the unit lacks, so the status page decides which exist.
+ */
+async function fetchInputsFromPages(fetchGoform: GoformFetcher): Promise<InputList | null> {
+  const statusInputs = await fetchGoform(createStatusPageRequest('main'), parseInputsPage);
+  if (statusInputs !== null && Object.keys(statusInputs.visibility).length > 0) return statusInputs;
+  const pageInputs = await fetchGoform(MAIN_ZONE_PAGE_REQUEST, parseInputsPage);
+  if (statusInputs === null) return pageInputs;
+  const { names } = statusInputs;
+  const visibility = Object.fromEntries(
+    Object.keys(names).map((code) => [code, pageInputs?.visibility[code] ?? true]),
+  );
+  return { names, visibility };
+}
+
 function replaceAux2With8k<Value>(record: Record<string, Value>): Record<string, Value> {
   return Object.fromEntries(
     Object.entries(record).map(([code, value]) => [code === 'AUX2' ? '8K' : code, value]),
@@ -46,8 +62,7 @@ export async function fetchInputs(
   const fetchGoform = createGoformFetcher(network, address, signal);
   const inputs =
     (await fetchGoform(INPUTS_REQUEST, parseInputsReply)) ??
-    (await fetchGoform(createStatusPageRequest('main'), parseInputsPage)) ??
-    (await fetchGoform(MAIN_ZONE_PAGE_REQUEST, parseInputsPage));
+    (await fetchInputsFromPages(fetchGoform));
   if (inputs === null || !('AUX2' in inputs.names)) return inputs;
 
   // Models from 2020 list their 8K input as AUX2. Only the description tells the two apart.
