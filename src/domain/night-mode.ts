@@ -20,6 +20,13 @@ export function hasNightRange(schedule: NightSchedule): boolean {
   return schedule.isNightScheduleOn && schedule.nightStartMinute !== schedule.nightEndMinute;
 }
 
+/** `minute` counts from local midnight on a day without a daylight-saving change. */
+export function isMinuteInNightRange(schedule: NightSchedule, minute: number): boolean {
+  const getMinutesSinceStart = (laterMinute: number): number =>
+    (laterMinute - schedule.nightStartMinute + MINUTES_PER_DAY) % MINUTES_PER_DAY;
+  return getMinutesSinceStart(minute) < getMinutesSinceStart(schedule.nightEndMinute);
+}
+
 /**
  * The ranges around `nowMs`, in order. `Date` resolves a repeated local time to its first
  * occurrence, and moves a skipped one forward by the length of the gap.
