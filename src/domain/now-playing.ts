@@ -1,3 +1,4 @@
+import { FOLLOW_MAIN_INPUT_CODE } from './inputs';
 import { ZONE_IDS, type ZoneId, type ZoneState } from './zones';
 
 export type PlaybackCommand = 'play' | 'pause' | 'stop' | 'next' | 'previous';
@@ -47,7 +48,6 @@ export const EMPTY_NOW_PLAYING_STATE: NowPlayingState = {
 const NETWORK_INPUT_CODES = ['NET', 'BT'];
 /** A CD receiver plays its disc through HEOS; on an AV receiver `CD` is a physical input. */
 const CD_RECEIVER_NETWORK_INPUT_CODES = [...NETWORK_INPUT_CODES, 'CD'];
-const FOLLOW_MAIN_INPUT_CODE = 'SOURCE';
 
 /** HEOS keeps its last track after an input change and in standby, so the zones decide. */
 export function isNowPlayingVisible(
