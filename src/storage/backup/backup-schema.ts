@@ -1,5 +1,6 @@
 import Joi from 'joi';
 
+import { CHANNEL_CODES } from '../../domain/channels';
 import { parseIpAddress } from '../../domain/ip-address';
 import type { Preferences } from '../../domain/preferences';
 import {
@@ -46,7 +47,6 @@ const MAX_NAME_LENGTH = 1024;
 const MAX_SLEEP_MINUTES = 999;
 /** Far above any real unit. It bounds the quadratic search for a repeated code. */
 const MAX_INPUT_COUNT = 256;
-const CHANNEL_CODE = /^[A-Z][A-Z0-9]{0,4}$/;
 
 const nameSchema = Joi.string().trim().max(MAX_NAME_LENGTH);
 const portSchema = Joi.number().strict().port().min(1);
@@ -78,7 +78,9 @@ const backupFavoriteSchema = soundFavoriteSchema.keys({
   settings: Joi.object(
     Object.fromEntries(SETTING_IDS.map((id) => [id, createSettingSchema(id)])),
   ).unknown(false),
-  channelTrims: Joi.object().pattern(CHANNEL_CODE, trimSchema).unknown(false),
+  channelTrims: Joi.object()
+    .pattern(Joi.valid(...CHANNEL_CODES), trimSchema)
+    .unknown(false),
 });
 
 const backupReceiverSchema = receiverSchema.append<ReceiverEntry>({
