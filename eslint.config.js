@@ -72,7 +72,10 @@ module.exports = defineConfig([
     extends: [typescriptEslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     rules: {
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: ['createStyles'] },
+      ],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: restrictedZones }],
       'no-restricted-properties': [
         'error',
