@@ -36,6 +36,7 @@ export interface ReceiverState {
   listedSoundModes: Partial<Record<SoundModeGroup, string[]>>;
   /** The live list of the active group, which more units report. */
   activeGroupSoundModes: string[];
+  isAllZoneStereo: boolean;
   /** Epoch milliseconds; null while the sleep timer is off. */
   sleepEndsAt: number | null;
   settings: SettingValues;
@@ -66,6 +67,7 @@ export function createReceiverState(lastKnownState: LastKnownState | null = null
     soundModeGroup: null,
     listedSoundModes: {},
     activeGroupSoundModes: [],
+    isAllZoneStereo: false,
     sleepEndsAt: null,
     settings: {},
     channelTrims: {},

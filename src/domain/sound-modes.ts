@@ -41,8 +41,6 @@ const GROUPS_BY_COMMAND = new Map<string, SoundModeGroup>([
   ['GAME', 'game'],
 ]);
 
-const SIGNAL_DEPENDENT_COMMANDS = ['AUTO', 'STANDARD', 'DOLBY DIGITAL', 'DTS SURROUND'];
-
 /** The first match wins. An upmixer decides the command, whatever the format before its `+`. */
 const COMMAND_PATTERNS: [pattern: RegExp, command: string][] = [
   [/PURE.DIRECT/, 'PURE DIRECT'],
@@ -90,9 +88,9 @@ export function getCommandOfGroup(group: SoundModeGroup): string | null {
   return group === 'pure' ? null : group.toUpperCase();
 }
 
-/** Whether the name that the receiver reports after `command` depends on the input signal. */
-export function isSignalDependent(command: string): boolean {
-  return SIGNAL_DEPENDENT_COMMANDS.includes(command) || GROUPS_BY_COMMAND.has(command);
+/** Whether `command` can result in any mode, so that no reported name identifies it. */
+export function canSelectAnyMode(command: string): boolean {
+  return command === 'AUTO' || command === 'STANDARD' || GROUPS_BY_COMMAND.has(command);
 }
 
 /** The command that selects a reported or listed mode; null where none is known. */

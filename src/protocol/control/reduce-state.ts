@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import type { ReceiverState, SoundModeGroup } from '../../domain/receiver-state';
-import { deriveSoundModeGroup, getGroupOfCommand } from '../../domain/sound-modes';
+import { ALL_ZONE_STEREO, deriveSoundModeGroup, getGroupOfCommand } from '../../domain/sound-modes';
 import { ZONE_IDS, type ZoneId, type ZoneState } from '../../domain/zones';
 import type { Change, ControlMessage } from './control-message';
 
@@ -68,7 +68,10 @@ function setSoundMode(state: ReceiverState, name: string, context: ReduceContext
   const retainedGroup = context.hasSoundModeGroupReports
     ? state.soundModeGroup
     : context.commandedGroup;
-  return { ...state, soundMode: name, soundModeGroup: deriveSoundModeGroup(name) ?? retainedGroup };
+  const soundModeGroup = deriveSoundModeGroup(name) ?? retainedGroup;
+  const isAllZoneStereo =
+    name === ALL_ZONE_STEREO || (state.isAllZoneStereo && state.soundMode !== ALL_ZONE_STEREO);
+  return { ...state, soundMode: name, soundModeGroup, isAllZoneStereo };
 }
 
 /** The receiver reports whole minutes, so a more precise end within one minute is kept. */
@@ -102,6 +105,8 @@ export function reduceState(
       return setSoundMode(state, message.name, context);
     case 'soundModeGroup':
       return setField(state, 'soundModeGroup', message.group);
+    case 'allZoneStereo':
+      return setField(state, 'isAllZoneStereo', message.isOn);
     case 'sleep':
       return setSleep(state, message.minutes, context.nowMs);
     case 'setting':

@@ -1,0 +1,271 @@
+import isEqual from 'fast-deep-equal';
+
+import { clampVolume, type VolumeLimit } from '../domain/volume';
+import type { ZoneId } from '../domain/zones';
+import type { Change } from '../protocol/control/control-message';
+import { encodeChange } from '../protocol/control/encode-change';
+import { getChangeKey, getQuery } from '../protocol/control/queries';
+import { type CommandQueue, PRIORITY } from './command-queue';
+import {
+  compareReport,
+  getConfirmationKey,
+  isGroupChange,
+  type Report,
+} from './confirmation-rules';
+import {
+  type ChangeOptions,
+  type ChangeOutcome,
+  type ChangeStatus,
+  getPriority,
+  isPowerOn,
+  type PendingChange,
+} from './pending-change';
+import type { PowerOnDelay } from './power-on-delay';
+import type { StateTracker } from './state-tracker';
+
+const QUERY_DELAY_MS = 1_000;
+const REVERT_DELAY_MS = 2_000;
+export const RESEND_INTERVAL_MS = 300;
+export const RESEND_TIMEOUT_MS = 6_000;
+/** The HTTP status can lag this long, so an unchanged mode before then proves nothing. */
+const HTTP_LAG_MS = 3_000;
+const MAX_EARLIER_WRITE_COUNT = 20;
+
+interface ChangeTrackerOptions {
+  queue: CommandQueue;
+  stateTracker: StateTracker;
+  powerOnDelay: PowerOnDelay;
+  getVolumeLimit: (zone: ZoneId) => VolumeLimit;
+  isOverHttp: () => boolean;
+  writeLine: (line: string) => void;
+  onFirstWrite: (change: Change) => void;
+  onPendingChange: () => void;
+}
+
+/** Takes each change from its request, through its write, to its confirmation or failure. */
+export class ChangeTracker {
+  private readonly pendingByKey = new Map<string, PendingChange>();
+
+  constructor(private readonly options: ChangeTrackerOptions) {}
+
+  listPendingChanges(): PendingChange[] {
+    return [...this.pendingByKey.values()];
+  }
+
+  isIdle(): boolean {
+    return this.pendingByKey.size === 0;
+  }
+
+  applyChange(change: Change, options: ChangeOptions): Promise<ChangeOutcome> {
+    if (change.kind === 'mute' && change.isMuted) this.protectMute(change.zone);
+    return this.trackChange(this.clampChange(change), options);
+  }
+
+  handleReport(report: Report): void {
+    for (const pending of this.pendingByKey.values()) this.checkReport(pending, report);
+  }
+
+  failAllChanges(): void {
+    this.listPendingChanges().forEach((pending) => this.settleChange(pending, 'disconnected'));
+  }
+
+  private clampChange(change: Change): Change {
+    if (change.kind !== 'volume') return change;
+    const limit = this.options.getVolumeLimit(change.zone);
+    return { ...change, volumeRaw: clampVolume(change.volumeRaw, limit) };
+  }
+
+  /** A volume written after a mute would cancel it. One that must still go out mutes again. */
+  private protectMute(zone: ZoneId): void {
+    const pending = this.pendingByKey.get(`${zone}.volume`);
+    if (pending === undefined) return;
+    if (pending.firstWrittenAt === null && !pending.options.shouldKeepMute) {
+      this.settleChange(pending, 'superseded');
+    } else {
+      pending.options = { ...pending.options, shouldKeepMute: true };
+    }
+  }
+
+  private trackChange(change: Change, options: ChangeOptions): Promise<ChangeOutcome> {
+    const key = getChangeKey(change);
+    const previous = this.pendingByKey.get(key);
+    return new Promise((resolve) => {
+      options.signal?.addEventListener('abort', () => {
+        const current = this.pendingByKey.get(key);
+        if (current?.resolve === resolve) this.settleChange(current, 'superseded');
+      });
+      previous?.resolve({ status: 'superseded', change: previous.change });
+      if (previous !== undefined && change.kind !== 'mute' && isEqual(previous.change, change)) {
+        // The same value is on its way. Repeating a group command would step to another mode.
+        Object.assign(previous, { options, resolve });
+        return;
+      }
+      const pending = this.createPendingChange(change, options, resolve, previous);
+      this.pendingByKey.set(key, pending);
+      this.enqueueWrite(pending);
+      this.options.onPendingChange();
+    });
+  }
+
+  private createPendingChange(
+    change: Change,
+    options: ChangeOptions,
+    resolve: PendingChange['resolve'],
+    previous: PendingChange | undefined,
+  ): PendingChange {
+    const earlierWrites = [...(previous?.earlierWrites ?? [])];
+    if (previous !== undefined) {
+      this.stopVerification(previous);
+      if (previous.firstWrittenAt !== null) earlierWrites.push(previous.change);
+    }
+    return {
+      change,
+      options,
+      resolve,
+      requestedAt: Date.now(),
+      firstWrittenAt: null,
+      lastWrittenAt: null,
+      wasQueried: false,
+      earlierWrites: earlierWrites.slice(-MAX_EARLIER_WRITE_COUNT),
+      previousSoundMode: null,
+    };
+  }
+
+  private enqueueWrite(pending: PendingChange): void {
+    this.options.queue.enqueueEntry({
+      key: getChangeKey(pending.change),
+      priority: getPriority(pending.change),
+      isHoldable: !this.options.stateTracker.isWakingChange(pending.change),
+      write: () => this.writeChange(pending),
+    });
+  }
+
+  private writeChange(pending: PendingChange): boolean {
+    if (Date.now() > (pending.options.expiresAt ?? Infinity)) {
+      this.settleChange(pending, 'expired');
+      return false;
+    }
+    // The limit may have been lowered while the change was queued.
+    const requestedChange = pending.change;
+    const change = this.clampChange(requestedChange);
+    const isMuteRestored = pending.options.shouldKeepMute === true && this.isZoneMuted(change);
+    pending.change = change;
+    pending.lastWrittenAt = Date.now();
+    pending.wasQueried = false;
+    pending.previousSoundMode = this.options.stateTracker.state.soundMode;
+    this.options.writeLine(encodeChange(change));
+
+    if (pending.firstWrittenAt === null) {
+      pending.firstWrittenAt = pending.lastWrittenAt;
+      this.options.onFirstWrite(change);
+      const timeoutMs = this.isPolled(pending) ? RESEND_TIMEOUT_MS : REVERT_DELAY_MS;
+      pending.deadlineTimer = setTimeout(
+        () => this.settleChange(pending, 'unconfirmed'),
+        timeoutMs,
+      );
+    }
+    this.scheduleQuery(pending, this.getFirstQueryDelayMs(pending));
+    if (isMuteRestored && change.kind === 'volume') {
+      void this.trackChange(
+        { kind: 'mute', zone: change.zone, isMuted: true },
+        { shouldResend: true },
+      );
+    }
+    if (!isEqual(change, requestedChange)) this.options.onPendingChange();
+    return true;
+  }
+
+  private isZoneMuted(change: Change): boolean {
+    if (change.kind !== 'volume') return false;
+    const pendingMute = this.pendingByKey.get(`${change.zone}.mute`)?.change;
+    if (pendingMute?.kind === 'mute') return pendingMute.isMuted;
+    return this.options.stateTracker.state.zones[change.zone].mute === true;
+  }
+
+  private isResendable(pending: PendingChange): boolean {
+    if (this.options.isOverHttp() && isGroupChange(pending.change)) return false;
+    const isAfterPowerOn = this.options.powerOnDelay.phase !== 'ended';
+    return pending.options.shouldResend === true || isPowerOn(pending.change) || isAfterPowerOn;
+  }
+
+  private isPolled(pending: PendingChange): boolean {
+    return this.isResendable(pending) || this.options.isOverHttp();
+  }
+
+  /** A mode change is slow, and a repeated group command steps on, so it is resent later. */
+  private getResendDelayMs({ change }: PendingChange): number {
+    return change.kind === 'soundModeCommand' ? QUERY_DELAY_MS : RESEND_INTERVAL_MS;
+  }
+
+  private getFirstQueryDelayMs(pending: PendingChange): number {
+    const { stateTracker } = this.options;
+    const { change } = pending;
+    // The receiver reports nothing for an unchanged value, and a group only when asked.
+    const isReportUnlikely =
+      change.kind === 'sleep' ||
+      (isGroupChange(change) && stateTracker.hasSoundModeGroupReports()) ||
+      (pending.earlierWrites.length === 0 && stateTracker.isInEffect(change));
+    if (isReportUnlikely) return 0;
+    return this.isPolled(pending) ? this.getResendDelayMs(pending) : QUERY_DELAY_MS;
+  }
+
+  private scheduleQuery(pending: PendingChange, delayMs: number): void {
+    clearTimeout(pending.queryTimer);
+    const enqueueQuery = (): void =>
+      this.options.queue.enqueueEntry({
+        key: `verify ${getChangeKey(pending.change)}`,
+        priority: PRIORITY.query,
+        isHoldable: false,
+        write: () => this.writeQuery(pending),
+      });
+    if (delayMs === 0) enqueueQuery();
+    else pending.queryTimer = setTimeout(enqueueQuery, delayMs);
+  }
+
+  private writeQuery(pending: PendingChange): boolean {
+    const hasGroupReports = this.options.stateTracker.hasSoundModeGroupReports();
+    this.options.writeLine(getQuery(getConfirmationKey(pending.change, hasGroupReports)));
+    pending.wasQueried = true;
+    this.scheduleQuery(pending, this.isPolled(pending) ? RESEND_INTERVAL_MS : QUERY_DELAY_MS);
+    return true;
+  }
+
+  private checkReport(pending: PendingChange, report: Report): void {
+    const sinceWriteMs = Date.now() - (pending.lastWrittenAt ?? Date.now());
+    const context = {
+      hasSoundModeGroupReports: this.options.stateTracker.hasSoundModeGroupReports(),
+      previousSoundMode: pending.previousSoundMode,
+      isCommandSurelyApplied: this.options.isOverHttp()
+        ? sinceWriteMs >= HTTP_LAG_MS
+        : !pending.wasQueried || this.options.powerOnDelay.phase === 'ended',
+    };
+    const verdict = compareReport(pending.change, report, context);
+    if (verdict === 'unrelated') return;
+
+    const earlierIndex = pending.earlierWrites.findIndex((change) => isEqual(change, report));
+    pending.earlierWrites.splice(0, earlierIndex + 1);
+    if (pending.lastWrittenAt === null || (earlierIndex !== -1 && !pending.wasQueried)) return;
+
+    if (verdict === 'confirms') {
+      this.options.stateTracker.recordConfirmation(pending.change, pending.lastWrittenAt);
+      this.settleChange(pending, 'confirmed');
+    } else if (pending.wasQueried && this.isResendable(pending)) {
+      if (sinceWriteMs >= this.getResendDelayMs(pending)) this.enqueueWrite(pending);
+    }
+  }
+
+  private stopVerification(pending: PendingChange): void {
+    clearTimeout(pending.queryTimer);
+    clearTimeout(pending.deadlineTimer);
+    this.options.queue.removeEntry(`verify ${getChangeKey(pending.change)}`);
+  }
+
+  private settleChange(pending: PendingChange, status: ChangeStatus): void {
+    const key = getChangeKey(pending.change);
+    this.stopVerification(pending);
+    this.options.queue.removeEntry(key);
+    this.pendingByKey.delete(key);
+    pending.resolve({ status, change: pending.change });
+    this.options.onPendingChange();
+  }
+}

@@ -1,0 +1,52 @@
+import type { Change, ControlMessage } from '../protocol/control/control-message';
+import { PRIORITY, type Priority } from './command-queue';
+
+/**
+ * `superseded`: a newer change, a mute or a cancelled scene took over. `unconfirmed`: the receiver
+ * never reported the value. `expired`: `expiresAt` passed before the write.
+ */
+export type ChangeStatus = 'confirmed' | 'superseded' | 'unconfirmed' | 'disconnected' | 'expired';
+
+export interface ChangeOutcome {
+  status: ChangeStatus;
+  /** The change as it was written, so a volume is the clamped one. */
+  change: Change;
+}
+
+export interface ChangeOptions {
+  /** Queries and resends the change for up to 6 s, instead of reverting it after 2 s. */
+  shouldResend?: boolean;
+  /** A volume command cancels mute on real units; this mutes the zone again after it. */
+  shouldKeepMute?: boolean;
+  /** Epoch milliseconds after which the change is no longer written. */
+  expiresAt?: number;
+  /** Aborting supersedes the change. */
+  signal?: AbortSignal;
+}
+
+export interface PendingChange {
+  change: Change;
+  options: ChangeOptions;
+  resolve: (outcome: ChangeOutcome) => void;
+  /** Epoch milliseconds. */
+  requestedAt: number;
+  firstWrittenAt: number | null;
+  lastWrittenAt: number | null;
+  /** Whether a query was written after the last write of the change. */
+  wasQueried: boolean;
+  /** Superseded writes of the same setting whose reports may still arrive, oldest first. */
+  earlierWrites: Change[];
+  previousSoundMode: string | null;
+  queryTimer?: ReturnType<typeof setTimeout>;
+  deadlineTimer?: ReturnType<typeof setTimeout>;
+}
+
+export function isPowerOn(change: Change | ControlMessage): boolean {
+  return (change.kind === 'power' || change.kind === 'unitPower') && change.isOn;
+}
+
+export function getPriority(change: Change): Priority {
+  if (change.kind === 'mute' && change.isMuted) return PRIORITY.mute;
+  const isUrgent = ['mute', 'volume', 'power', 'unitPower'].includes(change.kind);
+  return isUrgent ? PRIORITY.powerOrVolume : PRIORITY.command;
+}

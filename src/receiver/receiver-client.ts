@@ -1,0 +1,279 @@
+import type { DeviceDescription } from '../domain/device-description';
+import { type Observable, ObservableValue } from '../domain/observable';
+import type { VolumeLimit } from '../domain/volume';
+import { ZONE_IDS, type ZoneId } from '../domain/zones';
+import type { Change } from '../protocol/control/control-message';
+import { parseLine } from '../protocol/control/parse-line';
+import { getChangeKey, getQuery, getStateKey, type StateKey } from '../protocol/control/queries';
+import { ChangeTracker } from './change-tracker';
+import type { ClientState } from './client-state';
+import { CommandQueue, PRIORITY } from './command-queue';
+import type { Report } from './confirmation-rules';
+import {
+  ConnectionSupervisor,
+  type HostOptions,
+  IDLE_CONNECTION_STATE,
+} from './connection-supervisor';
+import { LineSender } from './line-sender';
+import type { ChangeOptions, ChangeOutcome } from './pending-change';
+import { PowerOnDelay, type PowerOnPhase } from './power-on-delay';
+import { Prober } from './prober';
+import { getStallMs, isPowerReportMissing, listDependentKeys } from './report-effects';
+import { StateTracker } from './state-tracker';
+import { TrafficLog } from './traffic-log';
+import { ValueReader } from './value-reader';
+
+export interface ReceiverClientOptions extends HostOptions {
+  /** Called at each volume write. */
+  getVolumeLimit: (zone: ZoneId) => VolumeLimit;
+  onDescription: (description: DeviceDescription) => void;
+}
+
+/** The one path to a receiver. It joins the connection, the queue and the trackers of this layer. */
+export class ReceiverClient implements Observable<ClientState> {
+  readonly trafficLog = new TrafficLog();
+  private readonly queue = new CommandQueue(() => this.supervisor.connection?.isBusy() ?? false);
+  private readonly powerOnDelay = new PowerOnDelay(this.queue, (phase) =>
+    this.handlePowerOnPhase(phase),
+  );
+  private readonly valueReader = new ValueReader(this.queue, (line) => this.writeLine(line));
+  private readonly lineSender = new LineSender(this.queue, (line) => this.writeLine(line));
+  private readonly stateTracker: StateTracker;
+  private readonly changeTracker: ChangeTracker;
+  private readonly prober: Prober;
+  private readonly supervisor: ConnectionSupervisor;
+  private readonly state: ObservableValue<ClientState>;
+  private connectionState = IDLE_CONNECTION_STATE;
+  private isPublishingPaused = false;
+  private isHeartbeatUnanswered = false;
+  private isWaking = false;
+
+  constructor(private readonly options: ReceiverClientOptions) {
+    const sharedOptions = {
+      ...options,
+      queue: this.queue,
+      isOverHttp: () => this.isOverHttp(),
+      writeLine: (line: string) => this.writeLine(line),
+    };
+    this.stateTracker = new StateTracker(options.getReceiver, sharedOptions.isOverHttp);
+    this.changeTracker = new ChangeTracker({
+      ...sharedOptions,
+      stateTracker: this.stateTracker,
+      powerOnDelay: this.powerOnDelay,
+      onFirstWrite: (change) => this.handleFirstWrite(change),
+      onPendingChange: () => this.publishState(),
+    });
+    this.prober = new Prober({ ...sharedOptions, onStageChange: () => this.publishState() });
+    this.supervisor = new ConnectionSupervisor({
+      ...sharedOptions,
+      onStateStale: () => this.prober.startProbe(),
+      onLines: (lines) => this.handleLines(lines),
+      onPing: (isOverdue) => this.enqueueHeartbeat(isOverdue),
+      onInterruption: (cause) => this.discardWork(cause === 'otherReceiver'),
+      onStateChange: (connectionState) => {
+        this.connectionState = connectionState;
+        this.publishState();
+      },
+    });
+    this.state = new ObservableValue(this.createState());
+  }
+
+  readonly getState = (): ClientState => this.state.getState();
+  readonly subscribe: Observable<ClientState>['subscribe'] = (listener) =>
+    this.state.subscribe(listener);
+
+  connect(): void {
+    this.supervisor.start();
+  }
+
+  disconnect(): void {
+    this.supervisor.stop();
+  }
+
+  retryNow(): void {
+    this.supervisor.retryNow();
+  }
+
+  /** A volume is clamped when it is written. Nothing is kept for a later connection. */
+  applyChange(change: Change, options: ChangeOptions = {}): Promise<ChangeOutcome> {
+    if (!this.isConnected()) return Promise.resolve({ status: 'disconnected', change });
+    if (this.stateTracker.isWakingChange(change) && !this.isWaking) this.startPowerOnDelay();
+    return this.changeTracker.applyChange(change, options);
+  }
+
+  /** Resolves with whether the receiver reported the value in answer to a new query. */
+  readValue(key: StateKey, timeoutMs?: number): Promise<boolean> {
+    return this.isConnected() ? this.valueReader.readValue(key, timeoutMs) : Promise.resolve(false);
+  }
+
+  /** Queries values that may be unsupported or slow, without waiting for them. */
+  refreshValues(keys: StateKey[]): void {
+    if (!this.isConnected() || this.isOverHttp()) return;
+    for (const query of keys.map(getQuery)) {
+      const write = (): boolean => {
+        this.writeLine(query);
+        return true;
+      };
+      this.queue.enqueueEntry({ key: query, priority: PRIORITY.probe, isHoldable: true, write });
+    }
+  }
+
+  /** Writes `line` as it is, without the volume clamp. Resolves with whether it was written. */
+  sendLine(line: string): Promise<boolean> {
+    return this.isConnected() ? this.lineSender.sendLine(line) : Promise.resolve(false);
+  }
+
+  isConnected(): boolean {
+    return this.getState().connection.status === 'connected';
+  }
+
+  isReported(key: StateKey): boolean {
+    return this.getState().reportedKeys.has(key);
+  }
+
+  hasSoundModeGroupReports(): boolean {
+    return this.stateTracker.hasSoundModeGroupReports();
+  }
+
+  /** Whether the receiver has reported this value, and no other one is pending. */
+  isInEffect(change: Change): boolean {
+    const isPending = this.getState().pendingKeys.includes(getChangeKey(change));
+    return !isPending && this.stateTracker.isInEffect(change);
+  }
+
+  private isOverHttp(): boolean {
+    return this.supervisor.connection?.getTransportKind() === 'http';
+  }
+
+  private writeLine(line: string): void {
+    this.supervisor.connection?.writeLine(line);
+    this.trafficLog.appendLines('out', [line]);
+  }
+
+  /** A heartbeat stays out of the log. An overdue one must not wait behind unanswered commands. */
+  private enqueueHeartbeat(isOverdue: boolean): void {
+    this.queue.enqueueEntry({
+      key: 'heartbeat',
+      priority: isOverdue ? PRIORITY.powerOrVolume : PRIORITY.query,
+      isHoldable: false,
+      write: () => {
+        this.supervisor.connection?.writeLine(getQuery('unitPower'));
+        this.isHeartbeatUnanswered = true;
+        return true;
+      },
+    });
+  }
+
+  private handleLines(lines: string[]): boolean {
+    const loggedLines: string[] = [];
+    const isOverHttp = this.isOverHttp();
+    let hasKnownMessage = false;
+    this.isPublishingPaused = true;
+    this.stateTracker.beginChunk();
+    for (const line of lines) {
+      const message = parseLine(line);
+      const isChange = message.kind !== 'unknown' && this.handleReport(message);
+      const isHeartbeatReply = message.kind === 'unitPower' && this.isHeartbeatUnanswered;
+      if (isHeartbeatReply) this.isHeartbeatUnanswered = false;
+      if (isChange || !(isHeartbeatReply || isOverHttp)) loggedLines.push(line);
+      hasKnownMessage ||= message.kind !== 'unknown';
+    }
+    this.isPublishingPaused = false;
+    this.trafficLog.appendLines('in', loggedLines);
+    this.publishState();
+    return hasKnownMessage;
+  }
+
+  /** Returns whether the report changed the state. */
+  private handleReport(report: Report): boolean {
+    const { stateTracker } = this;
+    const key = getStateKey(report);
+    const wasReported = stateTracker.reportedKeys.has(key);
+    const isWaking = stateTracker.isWakingChange(report);
+    const previousState = stateTracker.state;
+    stateTracker.applyReport(report, key);
+    const isChange = stateTracker.state !== previousState;
+
+    if (isChange && wasReported) {
+      this.supervisor.connection?.allowStall(getStallMs(report));
+      if (isWaking && this.powerOnDelay.phase === 'ended') this.startPowerOnDelay();
+      this.refreshReportedValues(listDependentKeys(report, stateTracker.state));
+    }
+    if (isPowerReportMissing(report, stateTracker.state)) {
+      this.refreshReportedValues(ZONE_IDS.map((zone) => `${zone}.power` as const));
+    }
+    this.prober.recordAnswer(key);
+    this.valueReader.recordAnswer(key);
+    this.changeTracker.handleReport(report);
+    return isChange;
+  }
+
+  private refreshReportedValues(keys: StateKey[]): void {
+    const isUseful = (key: StateKey): boolean =>
+      this.stateTracker.reportedKeys.has(key) && !this.queue.hasEntry(getQuery(key));
+    if (keys.length > 0) this.refreshValues(keys.filter(isUseful));
+  }
+
+  private handleFirstWrite(change: Change): void {
+    this.stateTracker.recordWrite(change);
+    this.supervisor.connection?.allowStall(getStallMs(change));
+    // The delay started with the request, to hold other commands. It counts from the write.
+    if (this.stateTracker.isWakingChange(change)) this.startPowerOnDelay();
+  }
+
+  private startPowerOnDelay(): void {
+    this.isWaking = true;
+    this.powerOnDelay.start();
+  }
+
+  /** Standby hides capabilities and power-on sets the volume, so everything is queried again. */
+  private handlePowerOnPhase(phase: PowerOnPhase): void {
+    if (phase === 'verifying') this.prober.repeatProbe();
+    else this.prober.queryUnansweredKeys();
+    this.publishState();
+  }
+
+  private discardWork(isOtherReceiver: boolean): void {
+    this.queue.clearEntries();
+    this.prober.stopProbe();
+    this.powerOnDelay.stop();
+    this.stateTracker.markAllStale();
+    if (isOtherReceiver) this.stateTracker.resetState();
+    this.isPublishingPaused = true;
+    this.changeTracker.failAllChanges();
+    this.isPublishingPaused = false;
+    this.valueReader.failAllReads();
+    this.lineSender.failUnsentLines();
+  }
+
+  private createState(): ClientState {
+    const { stateTracker, connectionState } = this;
+    const pendingChanges = this.changeTracker.listPendingChanges();
+    // The limits of a new receiver are not stored yet, so commands wait until it has been asked.
+    const isAwaitingLimits =
+      connectionState.status === 'connected' &&
+      this.prober.stage === 'started' &&
+      this.options.getReceiver().lastSeenAt === null;
+    return {
+      connection: isAwaitingLimits ? { ...connectionState, status: 'connecting' } : connectionState,
+      displayed: pendingChanges.reduce(
+        (state, { change, requestedAt }) => stateTracker.predictChange(state, change, requestedAt),
+        stateTracker.state,
+      ),
+      confirmed: stateTracker.state,
+      reportedKeys: stateTracker.reportedKeys,
+      pendingKeys: pendingChanges.map(({ change }) => getChangeKey(change)),
+      probeStage: this.prober.stage,
+      isTurningOn: this.isWaking,
+    };
+  }
+
+  private publishState(): void {
+    if (this.isPublishingPaused) return;
+    const { phase } = this.powerOnDelay;
+    const isAccepting =
+      phase === 'verifying' && this.changeTracker.isIdle() && this.valueReader.isIdle();
+    if (phase === 'ended' || isAccepting) this.isWaking = false;
+    this.state.setState(this.createState());
+  }
+}
