@@ -1,0 +1,124 @@
+import { MemoryPersistence } from '../../dev/stand-ins/memory-persistence';
+import { testConnection } from '../../src/actions/connection-test';
+import { Runtime } from '../../src/actions/runtime';
+import { SimulatedReceiver } from '../../src/demo/simulated-receiver';
+import type { Action } from '../../src/domain/action';
+import { ObservableValue } from '../../src/domain/observable';
+import type { CoreServices, SleepCountdown } from '../../src/domain/services';
+import { encodeRequestTemplate, stampRequest } from '../../src/domain/widget-request';
+import type { WidgetSnapshot } from '../../src/domain/widget-snapshot';
+import { createId, type AppStore } from '../../src/storage/app-store';
+import { addReceiver } from '../../src/storage/receivers';
+import { WidgetBridge } from '../../src/widgets/widget-bridge';
+
+const TIME_STEP_MS = 10;
+
+/** Advances the fake timers only until `promise` settles, so that a test sees that moment. */
+async function advanceUntilSettled<Value>(promise: Promise<Value>): Promise<Value> {
+  let isSettled = false;
+  const markSettled = () => (isSettled = true);
+  promise.then(markSettled, markSettled);
+  while (!isSettled) await jest.advanceTimersByTimeAsync(TIME_STEP_MS);
+  return promise;
+}
+
+/** A phone with no screen mounted, on a network of simulated receivers. It needs fake timers. */
+class WidgetPhone {
+  readonly persistence = new MemoryPersistence();
+  readonly isForeground = new ObservableValue(false);
+  readonly countdowns = new Map<string, SleepCountdown>();
+  /** As native code reads it. Like the countdowns, it outlives the app's process. */
+  snapshot: WidgetSnapshot;
+  runtime: Runtime;
+  private bridge: WidgetBridge;
+  private readonly receiversByHost = new Map<string, SimulatedReceiver>();
+
+  private readonly services: CoreServices = {
+    openSocket: (address, handlers) =>
+      this.receiversByHost.get(address.host).openSocket(address, handlers),
+    sendHttpRequest: async (request) =>
+      this.receiversByHost.get(request.host).sendHttpRequest(request),
+    discovery: { browseServices: () => () => {}, checkPermission: async () => 'granted' },
+    networkStatus: {
+      getNetworkInfo: async () => ({ isOnWifi: true, ipAddress: null }),
+      subscribe: () => () => {},
+    },
+    persistence: this.persistence,
+    countdown: {
+      showCountdown: async (countdown) => void this.countdowns.set(countdown.receiverId, countdown),
+      removeCountdown: async (receiverId) => void this.countdowns.delete(receiverId),
+    },
+    isForeground: this.isForeground,
+  };
+
+  constructor() {
+    this.startProcess();
+  }
+
+  /** Adds a receiver as Setup does. `commands` collects every later line that is not a query. */
+  async addReceiver(id: string, options = {}) {
+    const host = `192.0.2.${10 + this.receiversByHost.size}`;
+    const macAddress = `0005CD0000${10 + this.receiversByHost.size}`;
+    const receiver = new SimulatedReceiver({ host, macAddress, ...options });
+    this.receiversByHost.set(host, receiver);
+    const result = await advanceUntilSettled(testConnection(this.services, { host }));
+    if (result.status !== 'passed') throw new Error(`testConnection returned ${result.status}`);
+    await this.editStore((store) => addReceiver(store, { ...result.receiver, id }, result.inputs));
+
+    const commands: string[] = [];
+    receiver.subscribeToCommands(({ line }) => {
+      if (!line.endsWith('?')) commands.push(line);
+    });
+    return { receiver, commands };
+  }
+
+  /** Saves a change and ends the process, so that the next request is a cold one. */
+  async editStore(applyChanges: (store: AppStore) => void) {
+    await this.runtime.storage.loadStore();
+    applyChanges(this.runtime.store);
+    await jest.advanceTimersByTimeAsync(0);
+    this.restartProcess();
+  }
+
+  restartProcess() {
+    this.bridge.dispose();
+    this.runtime.dispose();
+    this.startProcess();
+  }
+
+  async openApp() {
+    this.isForeground.setState(true);
+    await this.runtime.storage.loadStore();
+    this.runtime.attachScreens();
+    await jest.advanceTimersByTimeAsync(5000);
+  }
+
+  sendRequest(requestJson: string) {
+    return advanceUntilSettled(this.bridge.handleRequest(requestJson));
+  }
+
+  /** Takes a `requestJson` of the snapshot. */
+  tapButton(templateJson: string) {
+    return this.sendRequest(stampRequest(templateJson, createId()));
+  }
+
+  /** Takes an action as Intents.swift builds it. */
+  runIntent(action: Action) {
+    return this.tapButton(encodeRequestTemplate({ action }));
+  }
+
+  private startProcess() {
+    this.runtime = new Runtime(this.services);
+    this.bridge = new WidgetBridge(this.runtime, {
+      publishSnapshot: async (snapshot) => {
+        this.snapshot = JSON.parse(JSON.stringify(snapshot));
+      },
+    });
+  }
+}
+
+/** The default receiver has the id `den` and the name "Living Room", and plays at raw 52.5. */
+export async function createWidgetPhone(receiverOptions = {}) {
+  const phone = new WidgetPhone();
+  return { phone, ...(await phone.addReceiver('den', receiverOptions)) };
+}
