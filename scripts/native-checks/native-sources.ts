@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { PROJECT_DIRECTORY } from '../run-expo';
 
-export interface NativeSource {
+interface NativeSource {
   /** Relative to the project. */
   filePath: string;
   text: string;

@@ -21,7 +21,7 @@ export interface WidgetSnapshot {
   lastResult: WidgetResult | null;
 }
 
-export interface WidgetReceiver {
+interface WidgetReceiver {
   id: string;
   name: string;
 }
@@ -59,7 +59,7 @@ export interface WidgetScene {
   requestJson: string;
 }
 
-export interface WidgetInput {
+interface WidgetInput {
   code: string;
   name: string;
 }

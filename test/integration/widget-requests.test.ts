@@ -114,10 +114,10 @@ describe('a cold request', () => {
 
   test('runs a scene on its own receiver, which is not the default', async () => {
     const { phone, commands } = await createWidgetPhone();
-    const patio = await phone.addReceiver('patio');
-    await phone.editStore((store) => addScene(store, 'patio', buildSceneFields()));
+    const study = await phone.addReceiver('study', phone.standIns.study);
+    await phone.editStore((store) => addScene(store, 'study', buildSceneFields()));
     await phone.tapButton(phone.snapshot.scenes[0].requestJson);
-    expect(patio.receiver.getState().zones.main).toMatchObject({
+    expect(study.receiver.getState().zones.main).toMatchObject({
       inputCode: 'BD',
       volumeRaw: 50.5,
     });

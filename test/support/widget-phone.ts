@@ -1,12 +1,10 @@
 import { MemoryPersistence } from '../../dev/stand-ins/memory-persistence';
+import { StandIns, type StandInOptions } from '../../dev/stand-ins/stand-ins';
 import { testConnection } from '../../src/actions/connection-test';
 import { Runtime } from '../../src/actions/runtime';
-import { SimulatedReceiver } from '../../src/demo/simulated-receiver';
+import type { SimulatedReceiver } from '../../src/demo/simulated-receiver';
 import type { Action } from '../../src/domain/action';
-import { ObservableValue } from '../../src/domain/observable';
-import type { CoreServices, SleepCountdown } from '../../src/domain/services';
 import { encodeRequestTemplate, stampRequest } from '../../src/domain/widget-request';
-import type { WidgetSnapshot } from '../../src/domain/widget-snapshot';
 import { createId, type AppStore } from '../../src/storage/app-store';
 import { addReceiver } from '../../src/storage/receivers';
 import { WidgetBridge } from '../../src/widgets/widget-bridge';
@@ -25,43 +23,29 @@ async function advanceUntilSettled<Value>(promise: Promise<Value>): Promise<Valu
 /** A phone with no screen mounted, on a network of simulated receivers. It needs fake timers. */
 class WidgetPhone {
   readonly persistence = new MemoryPersistence();
-  readonly isForeground = new ObservableValue(false);
-  readonly countdowns = new Map<string, SleepCountdown>();
-  /** As native code reads it. Like the countdowns, it outlives the app's process. */
-  snapshot: WidgetSnapshot;
+  readonly standIns: StandIns;
   runtime: Runtime;
   private bridge: WidgetBridge;
-  private readonly receiversByHost = new Map<string, SimulatedReceiver>();
 
-  private readonly services: CoreServices = {
-    openSocket: (address, handlers) =>
-      this.receiversByHost.get(address.host).openSocket(address, handlers),
-    sendHttpRequest: async (request) =>
-      this.receiversByHost.get(request.host).sendHttpRequest(request),
-    discovery: { browseServices: () => () => {}, checkPermission: async () => 'granted' },
-    networkStatus: {
-      getNetworkInfo: async () => ({ isOnWifi: true, ipAddress: null }),
-      subscribe: () => () => {},
-    },
-    persistence: this.persistence,
-    countdown: {
-      showCountdown: async (countdown) => void this.countdowns.set(countdown.receiverId, countdown),
-      removeCountdown: async (receiverId) => void this.countdowns.delete(receiverId),
-    },
-    isForeground: this.isForeground,
-  };
-
-  constructor() {
+  constructor(simulator: StandInOptions['simulator']) {
+    this.standIns = new StandIns({ persistence: this.persistence, simulator });
+    this.standIns.isForeground.setState(false);
     this.startProcess();
   }
 
+  /** Like the countdowns, it outlives the app's process. */
+  get snapshot() {
+    return this.standIns.widgetSnapshot.getState();
+  }
+
+  get countdowns() {
+    return this.standIns.countdowns.getState();
+  }
+
   /** Adds a receiver as Setup does. `commands` collects every later line that is not a query. */
-  async addReceiver(id: string, options = {}) {
-    const host = `192.0.2.${10 + this.receiversByHost.size}`;
-    const macAddress = `0005CD0000${10 + this.receiversByHost.size}`;
-    const receiver = new SimulatedReceiver({ host, macAddress, ...options });
-    this.receiversByHost.set(host, receiver);
-    const result = await advanceUntilSettled(testConnection(this.services, { host }));
+  async addReceiver(id: string, receiver: SimulatedReceiver) {
+    const { host } = receiver.options;
+    const result = await advanceUntilSettled(testConnection(this.standIns.services, { host }));
     if (result.status !== 'passed') throw new Error(`testConnection returned ${result.status}`);
     await this.editStore((store) => addReceiver(store, { ...result.receiver, id }, result.inputs));
 
@@ -87,7 +71,7 @@ class WidgetPhone {
   }
 
   async openApp() {
-    this.isForeground.setState(true);
+    this.standIns.isForeground.setState(true);
     await this.runtime.storage.loadStore();
     this.runtime.attachScreens();
     await jest.advanceTimersByTimeAsync(5000);
@@ -108,17 +92,13 @@ class WidgetPhone {
   }
 
   private startProcess() {
-    this.runtime = new Runtime(this.services);
-    this.bridge = new WidgetBridge(this.runtime, {
-      publishSnapshot: async (snapshot) => {
-        this.snapshot = JSON.parse(JSON.stringify(snapshot));
-      },
-    });
+    this.runtime = new Runtime(this.standIns.services);
+    this.bridge = new WidgetBridge(this.runtime, this.standIns.services.widgets);
   }
 }
 
 /** The default receiver has the id `den` and the name "Living Room", and plays at raw 52.5. */
 export async function createWidgetPhone(receiverOptions = {}) {
-  const phone = new WidgetPhone();
-  return { phone, ...(await phone.addReceiver('den', receiverOptions)) };
+  const phone = new WidgetPhone(receiverOptions);
+  return { phone, ...(await phone.addReceiver('den', phone.standIns.livingRoom)) };
 }
