@@ -8,3 +8,6 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   BROWSER: 'none',
 };
+
+/** Without `EXPO_UNSTABLE_WEB_MODAL`, a browser shows a `formSheet` route as a full page. */
+export const PREVIEW_ENVIRONMENT = { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_WEB_MODAL: '1' };

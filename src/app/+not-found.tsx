@@ -1,0 +1,1 @@
+export { UnknownLinkRedirect as default } from '../features/shell/unknown-link-redirect';
