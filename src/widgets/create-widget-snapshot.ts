@@ -2,6 +2,7 @@ import type { Action } from '../domain/action';
 import { getInputName, type Input } from '../domain/inputs';
 import type { Receiver } from '../domain/receiver';
 import type { SceneIcon } from '../domain/scene';
+import { formatSceneSummary } from '../domain/scene-summary';
 import { getVolumeStep } from '../domain/volume';
 import {
   formatSpokenVolume,
@@ -68,17 +69,17 @@ function getDisplayUnit(store: AppStore, receiver: Receiver): VolumeUnit {
 function createScenes(store: AppStore, receiver: Receiver): WidgetScene[] {
   const inputs = listInputs(store, receiver.id);
   const unit = getDisplayUnit(store, receiver);
-  return listScenes(store, receiver.id).map(({ id, name, icon, inputCode, volumeRaw }) => ({
-    id,
+  return listScenes(store, receiver.id).map((scene) => ({
+    id: scene.id,
     receiverId: receiver.id,
     receiverName: receiver.name,
-    name,
-    icon,
-    symbolName: SCENE_SYMBOL_NAMES[icon],
-    lightTint: lightColors[SCENE_TINTS[icon]],
-    darkTint: darkColors[SCENE_TINTS[icon]],
-    summaryText: getInputName(inputs, inputCode) + SEPARATOR + formatVolume(volumeRaw, unit),
-    requestJson: encodeAction({ type: 'runScene', sceneId: id }),
+    name: scene.name,
+    icon: scene.icon,
+    symbolName: SCENE_SYMBOL_NAMES[scene.icon],
+    lightTint: lightColors[SCENE_TINTS[scene.icon]],
+    darkTint: darkColors[SCENE_TINTS[scene.icon]],
+    summaryText: formatSceneSummary(scene, inputs, unit),
+    requestJson: encodeAction({ type: 'runScene', sceneId: scene.id }),
   }));
 }
 
