@@ -49,19 +49,33 @@ const NETWORK_INPUT_CODES = ['NET', 'BT'];
 /** A CD receiver plays its disc through HEOS; on an AV receiver `CD` is a physical input. */
 const CD_RECEIVER_NETWORK_INPUT_CODES = [...NETWORK_INPUT_CODES, 'CD'];
 
+/** The first zone that is on and plays a network input. */
+export function findPlayingZone(
+  zones: Record<ZoneId, ZoneState>,
+  hasDbScale: boolean,
+): ZoneId | null {
+  const networkInputCodes = hasDbScale ? NETWORK_INPUT_CODES : CD_RECEIVER_NETWORK_INPUT_CODES;
+  const playingZone = ZONE_IDS.find(
+    (zone) =>
+      zones[zone].power === true &&
+      networkInputCodes.includes(getPlayedInputCode(zones, zone) ?? ''),
+  );
+  return playingZone ?? null;
+}
+
+/** Resolves "Same as main zone" to the main zone's input. */
+export function getPlayedInputCode(zones: Record<ZoneId, ZoneState>, zone: ZoneId): string | null {
+  const { inputCode } = zones[zone];
+  return inputCode === FOLLOW_MAIN_INPUT_CODE ? zones.main.inputCode : inputCode;
+}
+
 /** HEOS keeps its last track after an input change and in standby, so the zones decide. */
 export function isNowPlayingVisible(
-  { media }: NowPlayingState,
+  { media }: Pick<NowPlayingState, 'media'>,
   zones: Record<ZoneId, ZoneState>,
   hasDbScale: boolean,
 ): boolean {
-  if (media === null || media.isExternalInput) return false;
-  const networkInputCodes = hasDbScale ? NETWORK_INPUT_CODES : CD_RECEIVER_NETWORK_INPUT_CODES;
-  return ZONE_IDS.some((zone) => {
-    const { power, inputCode } = zones[zone];
-    const playedInputCode = inputCode === FOLLOW_MAIN_INPUT_CODE ? zones.main.inputCode : inputCode;
-    return power === true && networkInputCodes.includes(playedInputCode ?? '');
-  });
+  return media !== null && !media.isExternalInput && findPlayingZone(zones, hasDbScale) !== null;
 }
 
 /** The position at the epoch time `now`; it advances between reports only during playback. */
