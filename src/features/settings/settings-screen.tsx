@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Heart from 'lucide-react-native/icons/heart';
+import Info from 'lucide-react-native/icons/info';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Share from 'lucide-react-native/icons/share';
+import Terminal from 'lucide-react-native/icons/terminal';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { ListRow } from '../../components/list-row';
+import { ListSection } from '../../components/list-section';
+import { Screen } from '../../components/screen';
+import { LargeHeader } from '../../components/screen-header';
+import { ReceiverListSection } from '../receivers/receiver-list-section';
+import { useServices } from '../runtime/runtime-context';
+import { VolumeSection } from './volume-section';
+
+export function SettingsScreen(): ReactElement {
+  const { deviceInfo } = useServices();
+  return (
+    <Screen header={<LargeHeader title="Settings" />}>
+      <ReceiverListSection />
+      <VolumeSection />
+      <ListSection header="More">
+        <ListRow title="Console" icon={Terminal} onPress={() => router.push('/console')} />
+        <ListRow
+          title="Share diagnostic report"
+          icon={Share}
+          onPress={() => router.push('/diagnostics')}
+        />
+        <ListRow
+          title={Platform.OS === 'android' ? 'Widgets and tiles' : 'Widgets and voice'}
+          icon={LayoutGrid}
+          onPress={() => router.push('/widgets-help')}
+        />
+        <ListRow title="Backup" icon={Archive} onPress={() => router.push('/backup')} />
+        <ListRow title="Tip jar" icon={Heart} onPress={() => router.push('/tip-jar')} />
+        <ListRow
+          title="About"
+          value={deviceInfo.appVersion}
+          icon={Info}
+          onPress={() => router.push('/about')}
+        />
+      </ListSection>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useCalendars } from 'expo-localization';
+
+import type { NightSchedule } from '../../domain/night-mode';
+import type { VolumeCeilings } from '../../domain/volume';
+import { getCeilings } from '../../domain/volume-limits';
+import { getPreferences } from '../../storage/preferences';
+import { listReceivers } from '../../storage/receivers';
+import { useReceiver, useStored } from '../runtime/use-stored';
+
+export function useCeilings(): VolumeCeilings {
+  return useReceiver(getCeilings);
+}
+
+export function useNightSchedule(): NightSchedule {
+  return useStored((store) => {
+    const { isNightScheduleOn, nightStartMinute, nightEndMinute } = getPreferences(store);
+    return { isNightScheduleOn, nightStartMinute, nightEndMinute };
+  });
+}
+
+/** The name of the receiver that the limits belong to; undefined while it is the only one. */
+export function useLimitOwnerName(): string | undefined {
+  const name = useReceiver((receiver) => receiver.name);
+  return useStored((store) => listReceivers(store).length > 1) ? name : undefined;
+}
+
+/** `Intl` alone follows the locale, not the phone's 24-hour switch. */
+export function useIs24HourClock(): boolean {
+  return useCalendars()[0].uses24hourClock === true;
+}
