@@ -48,7 +48,7 @@ const COMMAND_PATTERNS: [pattern: RegExp, command: string][] = [
   [/CH(ANNEL)?.STEREO/, 'MCH STEREO'],
   [/AURO.?3D/, 'AURO3D'],
   [/AURO/, 'AURO2DSURR'],
-  [/DSUR|DOLBY SURROUND|\+ ?DS$/, 'DOLBY DIGITAL'],
+  [/DSUR|DOLBY SURROUND|\+ ?DS$|PL2|PLII/, 'DOLBY DIGITAL'],
   [/NEURAL:X|VIRTUAL:X|NEO:/, 'DTS SURROUND'],
   [/DOLBY|MULTI CH IN/, 'DOLBY DIGITAL'],
   [/DTS/, 'DTS SURROUND'],
@@ -56,23 +56,35 @@ const COMMAND_PATTERNS: [pattern: RegExp, command: string][] = [
 
 const GROUP_PATTERNS: [pattern: RegExp, group: SoundModeGroup][] = [
   [/DIRECT/, 'pure'],
-  [/^MONO MOVIE$| (C|MV|CINEMA)$/, 'movie'],
-  [/^(ROCK ARENA|JAZZ CLUB|MATRIX)$| (M|MS|MUSIC)$/, 'music'],
-  [/ (G|GM|GAME)$/, 'game'],
+  [/MOVIE$| (C|MV|CINEMA)$/, 'movie'],
+  [/^(ROCK ARENA|JAZZ CLUB|MATRIX)$|MUSIC$| (M|MS)$/, 'music'],
+  [/GAME$| (G|GM)$/, 'game'],
 ];
 
+/** The `+` before an upmixer. The one in `DD+` is part of the format's name. */
+const UPMIXER_SEPARATOR = / ?\+ ?(?=[A-Z])/;
+
+/** Applied in order to the title-case name of a format or an upmixer. */
 const WORD_SPELLINGS: [pattern: RegExp, replacement: string][] = [
   [/^Dolby Audio ?- ?(?=\S)/, ''],
-  [/\bDsur+\b|\bDs$/, 'Dolby Surround'],
-  [/\b(M|Multi) Ch In\b/, 'Multi Channel In'],
-  [/\bMulti Ch\b/, 'Multi Channel'],
-  [/\bDd\+/, 'Dolby Digital Plus'],
-  [/\bDd\b|\bDolby D$/, 'Dolby Digital'],
+  [/^(Dsur+|Ds)$/, 'Dolby Surround'],
+  [/^(Dd|Dolby D)\b/, 'Dolby Digital'],
+  [/^Dolby Digital ?\+$/, 'Dolby Digital Plus'],
+  [/^(Dolby Hd|(Dolby )?Truehd)\b/, 'Dolby TrueHD'],
+  [/^(Dolby )?Pl(?:2|ii)([xz]?)\b/, 'Dolby Pro Logic II$2'],
+  [/^(?=Neural:|Virtual:|Neo:)/, 'DTS '],
+  [/^Dts Hd\b/, 'DTS-HD'],
   [/\bMstr\b/, 'Master Audio'],
-  [/\bTruehd\b/, 'TrueHD'],
-  [/ ?\+ ?/g, ' + '],
+  [/^(Mch|M Ch|Multi Ch|Multi(?= In))\b/, 'Multi Channel'],
+  [/^Auro-?3d$/i, 'Auro-3D'],
+  [/^Auro(-?2d)? ?Surr(ound)?$/i, 'Auro-2D Surround'],
+  [/ C$/, ' Cinema'],
+  [/ Mv$/, ' Movie'],
+  [/ Ms?$/, ' Music'],
+  [/ Gm?$/, ' Game'],
+  [/ H$/, ' Height'],
 ];
-const ACRONYM_PATTERN = /\b(Dts|Hd|Imax|Dsd|Aac|Es|Ex|Pl2x?|Pcm)\b/g;
+const ACRONYM_PATTERN = /\b(Dts|Hd|Imax|Dsd|Aac|Es|Ex|Pcm|Flac|Alac|Wav|Wma|Mp3|Mpeg)\b/g;
 
 export function isSoundModeCommand(text: string): boolean {
   return SOUND_MODE_LABELS.has(text);
@@ -100,9 +112,10 @@ export function getCommandForMode(modeName: string): string | null {
   return COMMAND_PATTERNS.find(([pattern]) => pattern.test(upperCaseName))?.[1] ?? null;
 }
 
-/** Null for the many modes that are in several groups. */
-export function deriveSoundModeGroup(reportedMode: string): SoundModeGroup | null {
-  return GROUP_PATTERNS.find(([pattern]) => pattern.test(reportedMode))?.[1] ?? null;
+/** The group of a reported or listed mode; null for the many modes that are in several groups. */
+export function deriveSoundModeGroup(modeName: string): SoundModeGroup | null {
+  const upperCaseName = modeName.toUpperCase();
+  return GROUP_PATTERNS.find(([pattern]) => pattern.test(upperCaseName))?.[1] ?? null;
 }
 
 /** The command that restores the current mode, for saving it in a scene or favorite. */
@@ -123,16 +136,21 @@ export function getSoundModeCommandLabel(command: string): string {
   return SOUND_MODE_LABELS.get(command) ?? command;
 }
 
-/** A reported mode in readable form, such as "Dolby Surround" for `DOLBY AUDIO-DSUR`. */
-export function formatSoundMode(reportedMode: string): string {
-  if (reportedMode.startsWith('AURO') || reportedMode === 'MCH STEREO') {
-    return getSoundModeCommandLabel(getCommandForMode(reportedMode) ?? reportedMode);
-  }
-  const titleCaseName = reportedMode
+function formatNamePart(namePart: string): string {
+  const titleCaseName = namePart
     .toLowerCase()
     .replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
   return WORD_SPELLINGS.reduce(
     (name, [pattern, replacement]) => name.replace(pattern, replacement),
     titleCaseName,
   ).replace(ACRONYM_PATTERN, (acronym) => acronym.toUpperCase());
+}
+
+/**
+ * A mode or an audio format in readable form, such as "Dolby Surround" for `DOLBY AUDIO-DSUR`. The
+ * reported name and the listed name of one mode give the same result.
+ */
+export function formatSoundMode(modeName: string): string {
+  const upperCaseName = modeName.toUpperCase().replace(/\s+/g, ' ').trim();
+  return upperCaseName.split(UPMIXER_SEPARATOR).map(formatNamePart).join(' + ');
 }

@@ -1,0 +1,1 @@
+export { SoundModesSheet as default } from '../../../features/sound-modes/sound-modes-sheet';

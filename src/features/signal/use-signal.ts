@@ -1,0 +1,45 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { listPlayingSpeakers } from '../../domain/signal-details';
+import { SIGNAL_KEYS } from '../../protocol/control/queries';
+import { useSession } from '../runtime/runtime-context';
+import { useClientState, useDisplayedState } from '../runtime/use-client-state';
+import { useReceiver } from '../runtime/use-stored';
+
+const REFRESH_INTERVAL_MS = 3_000;
+
+type SignalAvailability = 'disconnected' | 'overHttp' | 'standby' | 'unsupported' | 'available';
+
+export function useSignalAvailability(): SignalAvailability {
+  const hasSignalDetails = useReceiver((receiver) => receiver.capabilities.hasSignalDetails);
+  return useClientState(({ connection, displayed, probeStage }) => {
+    if (connection.status !== 'connected') return 'disconnected';
+    if (connection.transport === 'http') return 'overHttp';
+    if (displayed.zones.main.power === false) return 'standby';
+    return hasSignalDetails || probeStage !== 'complete' ? 'available' : 'unsupported';
+  });
+}
+
+/** The receiver does not report every signal change, so a focused screen polls for them. */
+export function useSignalRefresh(): void {
+  const { client } = useSession();
+  const isFocused = useIsFocused();
+  const isAvailable = useSignalAvailability() === 'available';
+  const inputCode = useClientState(({ confirmed }) => confirmed.zones.main.inputCode);
+  const soundMode = useClientState(({ confirmed }) => confirmed.soundMode);
+  useEffect(() => {
+    if (!isFocused || !isAvailable) return undefined;
+    const refreshSignal = (): void => client.refreshValues([...SIGNAL_KEYS, 'channelTrims']);
+    refreshSignal();
+    const timer = setInterval(refreshSignal, REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [client, isFocused, isAvailable, inputCode, soundMode]);
+}
+
+export function usePlayingSpeakers(): string[] | null {
+  const hasGroupReports = useReceiver(({ capabilities }) => capabilities.hasSoundModeGroupReports);
+  return useDisplayedState(({ signal, channelTrims }) =>
+    listPlayingSpeakers(signal.activeSpeakers, Object.keys(channelTrims), hasGroupReports),
+  );
+}
