@@ -1,4 +1,5 @@
 import type { Input } from '../domain/inputs';
+import { truncateName } from '../domain/name-length';
 import { CONTROL_PORT, type ReceiverNetwork } from '../domain/network';
 import { waitForState } from '../domain/observable';
 import { createReceiver, MAX_RECEIVER_NAME_LENGTH, type Receiver } from '../domain/receiver';
@@ -87,6 +88,7 @@ export async function testConnection(
   client.subscribe(() => {
     if (client.getState().reportedKeys.size > 0) replyMs ??= Date.now() - startedAt;
   });
+  if (signal?.aborted) return { status: 'unreachable' };
   signal?.addEventListener('abort', () => session.dispose());
   session.acquireLease('screen');
   try {
@@ -106,7 +108,7 @@ export async function testConnection(
     recorder.recordLastKnownState();
     const receiver = {
       ...record.getReceiver(),
-      name: [...name].slice(0, MAX_RECEIVER_NAME_LENGTH).join(''),
+      name: truncateName(name, MAX_RECEIVER_NAME_LENGTH),
     };
     return {
       status: 'passed',

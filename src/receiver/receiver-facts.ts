@@ -3,7 +3,8 @@ import { findProfile, getProfile, type Profile } from '../domain/profiles/profil
 import type { Capabilities, Receiver } from '../domain/receiver';
 import { SETTING_IDS } from '../domain/receiver-settings';
 import { COMMON_SOUND_MODE_COMMANDS, STEREO_SOUND_MODE_COMMANDS } from '../domain/sound-modes';
-import { CD_SCALE_MAX_RAW, DB_SCALE_MAX_RAW } from '../domain/volume';
+import { CD_SCALE_MAX_RAW, DB_SCALE_MAX_RAW, getDefaultCeilings } from '../domain/volume';
+import { getCeilings } from '../domain/volume-limits';
 import { mapZones } from '../domain/zones';
 import type { StateKey } from '../protocol/control/queries';
 import type { ClientState } from './client-state';
@@ -21,10 +22,17 @@ function mergeCapabilities(receiver: Receiver, fields: Partial<Capabilities>): R
   return { ...receiver, capabilities: { ...receiver.capabilities, ...fields } };
 }
 
-/** A limit chosen on the dB scale would be dangerously loud on the CD scale, so it is dropped. */
+/** A limit chosen on the dB scale would be dangerously loud on the CD scale, so it is lowered. */
 function setVolumeScale(receiver: Receiver, hasDbScale: boolean, maxRaw: number | null): Receiver {
   const isDowngrade = receiver.capabilities.hasDbScale && !hasDbScale;
-  const ceilings = isDowngrade ? { ceilingRaw: null, nightCeilingRaw: null } : {};
+  const defaults = getDefaultCeilings(hasDbScale);
+  const { ceilingRaw, nightCeilingRaw } = getCeilings(receiver);
+  const ceilings = isDowngrade
+    ? {
+        ceilingRaw: Math.min(ceilingRaw, defaults.ceilingRaw),
+        nightCeilingRaw: Math.min(nightCeilingRaw, defaults.nightCeilingRaw),
+      }
+    : {};
   const volumeMaxRaw = maxRaw ?? (hasDbScale ? DB_SCALE_MAX_RAW : CD_SCALE_MAX_RAW);
   return mergeCapabilities({ ...receiver, ...ceilings }, { hasDbScale, volumeMaxRaw });
 }

@@ -71,7 +71,9 @@ export class ReceiverSession {
   /** Resolves with false once the immediate retry and any search have failed, or at the timeout. */
   async waitUntilConnected(timeoutMs: number): Promise<boolean> {
     const isDecided = ({ connection }: ClientState): boolean =>
-      connection.status === 'connected' || (connection.retryAt !== null && !connection.isSearching);
+      this.leases.size === 0 ||
+      connection.status === 'connected' ||
+      (connection.retryAt !== null && !connection.isSearching);
     await waitForState(this.client, isDecided, timeoutMs);
     return this.client.isConnected();
   }
