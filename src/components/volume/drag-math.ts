@@ -21,6 +21,8 @@ export interface Point {
 
 /** Clockwise from 12 o'clock. The remaining quarter turn is the gap at the bottom. */
 export const DIAL_START_ANGLE_RAD = -0.75 * Math.PI;
+/** Height divided by width. The dial ends below the knob, since the gap has no ticks. */
+export const DIAL_HEIGHT_RATIO = 0.88;
 export const DIAL_SWEEP_RAD = 1.5 * Math.PI;
 
 /** Fractions of the dial's radius. */

@@ -9,6 +9,7 @@ import { Knob } from '../knob';
 import { Text } from '../text';
 import { DIAL_VIEW_SIZE, DialTicks } from './dial-ticks';
 import {
+  DIAL_HEIGHT_RATIO,
   DIAL_START_ANGLE_RAD,
   DIAL_SWEEP_RAD,
   getDialTravel,
@@ -22,9 +23,6 @@ import {
   type VolumeState,
 } from './volume-appearance';
 import { getReadoutContent } from './volume-readout';
-
-/** Height divided by width. The dial ends below the knob, since the gap has no ticks. */
-export const DIAL_HEIGHT_RATIO = 0.88;
 
 /** In units of `DIAL_VIEW_SIZE`. */
 const KNOB_DIAMETER = 224;
@@ -73,7 +71,7 @@ function DialReadout({ state, scale }: { state: VolumeState; scale: number }): R
 }
 
 interface VolumeDialProps extends VolumeControlProps {
-  /** The width, from 180 to 340. */
+  /** The width, from 180 to 420. */
   size?: number;
 }
 

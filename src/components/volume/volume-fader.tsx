@@ -17,7 +17,9 @@ import {
 } from './volume-appearance';
 import { VolumeReadout } from './volume-readout';
 
-const TRACK_HEIGHTS = { large: 72, compact: 48 };
+const TRACK_HEIGHTS = { large: 72, medium: 60, compact: 48 };
+/** With the readout and the caption, at the default text size. */
+export const LARGE_FADER_HEIGHT = 201;
 /** Used until the first layout. */
 const DEFAULT_TRACK_WIDTH = 350;
 const HATCH_SPACING = 9;
@@ -46,7 +48,7 @@ const Hatch = memo(function Hatch({ width, height, color }: HatchProps): ReactEl
 });
 
 interface VolumeFaderProps extends VolumeControlProps {
-  /** `large` adds the readout and the limit caption; `compact` is the track alone. */
+  /** `large` and `medium` add the readout and the limit caption; `compact` is the track alone. */
   variant?: keyof typeof TRACK_HEIGHTS;
   style?: StyleProp<ViewStyle>;
 }
@@ -66,7 +68,7 @@ export function VolumeFader({
     transform: [{ translateX: (levelFraction.get() - 1) * width }],
   }));
   const height = TRACK_HEIGHTS[variant];
-  const isLarge = variant === 'large';
+  const hasReadout = variant !== 'compact';
   const limitFraction = getVolumeFraction(state.limitRaw, state.maxRaw);
   const limitMarkColor = isAboveLimit(state) ? 'textPrimary' : getLimitColor(state);
   const pan = gesture
@@ -75,9 +77,9 @@ export function VolumeFader({
   return (
     <GestureDetector gesture={pan}>
       <View {...adjustableProps} style={[state.isDisabled && styles.disabled, style]}>
-        {isLarge && (
+        {hasReadout && (
           <View style={styles.readout}>
-            <VolumeReadout {...state} size="large" isDisabled={false} />
+            <VolumeReadout {...state} size={variant} isDisabled={false} />
           </View>
         )}
         <View
@@ -90,7 +92,7 @@ export function VolumeFader({
             styles.track,
             {
               height,
-              borderRadius: isLarge ? radii.card : radii.control,
+              borderRadius: hasReadout ? radii.card : radii.control,
               backgroundColor: colors.surfaceRaised,
             },
           ]}
@@ -113,7 +115,7 @@ export function VolumeFader({
             </View>
           )}
         </View>
-        {isLarge && (
+        {hasReadout && (
           <Text
             variant="caption"
             color={getLimitColor(state)}

@@ -1,0 +1,124 @@
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/icon';
+import { IconButton } from '../../components/icon-button';
+import { PowerButton } from '../../components/power-button';
+import { PressableBase } from '../../components/pressable-base';
+import { Text } from '../../components/text';
+import type { ClientState } from '../../receiver/client-state';
+import type { ColorName } from '../../theme/colors';
+import { radii, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { getReceiverCaption } from '../receivers/receiver-caption';
+import { useClientState, useDisplayedState, useIsConnected } from '../runtime/use-client-state';
+import { useExecuteAction } from '../runtime/use-execute-action';
+import { useReceiver } from '../runtime/use-stored';
+import { HEADER_HEIGHT } from './home-layout';
+
+const STATUS_DOT_SIZE = 7;
+/** The header does not scroll, so it scales less than the content below it. */
+const MAX_FONT_SCALE = 1.4;
+
+const STATUSES = {
+  connecting: { color: 'track', text: 'Connecting…' },
+  disconnected: { color: 'danger', text: 'Not connected' },
+  standby: { color: 'textSecondary', text: 'In standby' },
+  limited: { color: 'accentText', text: 'Basic controls only' },
+  connected: { color: 'success', text: 'Connected' },
+} satisfies Record<string, { color: ColorName; text: string }>;
+
+function getStatus({ connection, displayed }: ClientState): keyof typeof STATUSES {
+  if (connection.status === 'idle' || connection.status === 'connecting') return 'connecting';
+  if (connection.status !== 'connected') return 'disconnected';
+  if (displayed.zones.main.power === false) return 'standby';
+  return connection.transport === 'http' ? 'limited' : 'connected';
+}
+
+function ReceiverTitle(): ReactElement {
+  const { colors } = useTheme();
+  const name = useReceiver((receiver) => receiver.name);
+  const caption = useReceiver(getReceiverCaption);
+  const status = useClientState(getStatus);
+  const { color, text } = STATUSES[status];
+  return (
+    <PressableBase
+      label={`${name} ${caption}, ${text}`}
+      accessibilityHint="Switches to another receiver"
+      onPress={() => router.navigate('/sheets/receivers')}
+      style={styles.title}
+    >
+      <View style={styles.line}>
+        <Text
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.text}
+        >
+          {name}
+        </Text>
+        <Icon icon={ChevronDown} size={18} color="textSecondary" />
+      </View>
+      <View style={styles.line}>
+        <View style={[styles.statusDot, { backgroundColor: colors[color] }]} />
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.text}
+        >
+          {status === 'connecting' ? text : caption}
+        </Text>
+      </View>
+    </PressableBase>
+  );
+}
+
+function MainPowerButton(): ReactElement {
+  const executeAction = useExecuteAction();
+  const isConnected = useIsConnected();
+  const isOn = useDisplayedState((state) => state.zones.main.power === true);
+  return (
+    <PowerButton
+      isOn={isOn}
+      isDisabled={!isConnected}
+      onChange={(newIsOn) => void executeAction({ type: 'setPower', zone: 'main', isOn: newIsOn })}
+    />
+  );
+}
+
+export function HomeHeader(): ReactElement {
+  const isDemo = useReceiver((receiver) => receiver.mode === 'demo');
+  const hasPower = useReceiver((receiver) => receiver.capabilities.hasPower);
+  return (
+    <View style={styles.header}>
+      <ReceiverTitle />
+      {isDemo && (
+        <IconButton
+          icon={FlaskConical}
+          label="Demo controls"
+          size={48}
+          onPress={() => router.navigate('/sheets/demo-panel')}
+        />
+      )}
+      {hasPower && <MainPowerButton />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    minHeight: HEADER_HEIGHT,
+  },
+  title: { flex: 1, justifyContent: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + spacing.xxs },
+  text: { flexShrink: 1 },
+  statusDot: { width: STATUS_DOT_SIZE, height: STATUS_DOT_SIZE, borderRadius: radii.round },
+});

@@ -1,0 +1,101 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LabeledAction } from '../../components/button';
+import { Icon } from '../../components/icon';
+import { PressableBase } from '../../components/pressable-base';
+import { Text } from '../../components/text';
+import { useAnnouncement } from '../../components/use-announcement';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { useDisplayedState } from '../runtime/use-client-state';
+import { useExecuteAction } from '../runtime/use-execute-action';
+import { useReceiver, useVolumeLimit } from '../runtime/use-stored';
+import { useIsVolumeAdjustable } from '../runtime/use-zone-volume';
+import { SceneChips } from '../scenes/scene-chips';
+import { ReplaceableRow } from './replaceable-row';
+
+/** Longer than the app's own correction after Night Mode starts, which needs no warning. */
+const WARNING_DELAY_MS = 400;
+
+function useHasStayedAboveLimit(): boolean {
+  const { limitRaw } = useVolumeLimit('main');
+  const isVolumeConfirmed = useIsVolumeAdjustable('main');
+  const isAboveLimit =
+    useDisplayedState((state) => (state.zones.main.volumeRaw ?? 0) > limitRaw) && isVolumeConfirmed;
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  if (hasDelayElapsed && !isAboveLimit) setHasDelayElapsed(false);
+  useEffect(() => {
+    if (!isAboveLimit) return;
+    const timer = setTimeout(() => setHasDelayElapsed(true), WARNING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isAboveLimit]);
+  return hasDelayElapsed;
+}
+
+function WarningButton({ label, onPress }: LabeledAction): ReactElement {
+  return (
+    <PressableBase label={label} onPress={onPress} style={styles.button}>
+      <Text variant="bodyStrong" color="danger">
+        {label}
+      </Text>
+    </PressableBase>
+  );
+}
+
+function LimitWarning(): ReactElement {
+  const { colors } = useTheme();
+  const executeAction = useExecuteAction();
+  const { limitRaw } = useVolumeLimit('main');
+  const hasMute = useReceiver((receiver) => receiver.capabilities.hasMute);
+  const isMuted = useDisplayedState((state) => state.zones.main.mute === true);
+  useAnnouncement('The volume is above your limit');
+
+  return (
+    <View style={[styles.warning, { backgroundColor: colors.dangerSurface }]}>
+      <Icon icon={TriangleAlert} size={18} color="danger" />
+      <Text role="alert" variant="smallLabel" style={styles.message}>
+        Above your limit
+      </Text>
+      {hasMute && !isMuted && (
+        <WarningButton
+          label="Mute"
+          onPress={() => void executeAction({ type: 'setMute', zone: 'main', isMuted: true })}
+        />
+      )}
+      <WarningButton
+        label="Lower"
+        onPress={() => void executeAction({ type: 'setVolume', zone: 'main', volumeRaw: limitRaw })}
+      />
+    </View>
+  );
+}
+
+/**
+ * The scene chips, or the warning that another controller set the volume above the limit. Scenes
+ * have their own tab, whereas the tiles are the only way to the inputs and sound modes.
+ */
+export function SceneRow(): ReactElement {
+  const isWarningShown = useHasStayedAboveLimit();
+  return (
+    <ReplaceableRow
+      minHeight={sizes.minTarget}
+      replacement={isWarningShown ? <LimitWarning /> : null}
+    >
+      <SceneChips />
+    </ReplaceableRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderRadius: radii.card + spacing.xxs,
+  },
+  message: { flex: 1, marginLeft: spacing.sm },
+  button: { justifyContent: 'center', paddingHorizontal: spacing.gap },
+});
