@@ -15,6 +15,7 @@ export const typography = {
   caption: { fontSize: 13, lineHeight: 17, fontWeight: '400', letterSpacing: -0.1 },
   captionStrong: { fontSize: 13, lineHeight: 17, fontWeight: '600' },
   footnote: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+  diagramLabel: { fontSize: 11, lineHeight: 14, fontWeight: '600', letterSpacing: -0.2 },
   code: {
     fontSize: 13,
     lineHeight: 18,
