@@ -7,6 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { opacities, radii, sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { typography } from '../theme/typography';
@@ -50,7 +51,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accentText : backgroundColor;
   const borderColor = error === undefined ? validBorderColor : colors.danger;
-  const { length } = inputProps.value;
+  const length = countGraphemes(inputProps.value);
   return (
     <View aria-disabled={isDisabled} style={[styles.field, isDisabled && styles.disabled, style]}>
       {!isLabelHidden && (
