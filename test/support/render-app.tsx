@@ -2,6 +2,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 
 import { addSampleScene, addSimulatedReceiver } from '../../dev/sample-data';
 import type { MemoryPersistence } from '../../dev/stand-ins/memory-persistence';
+import type { SimulatorFaults } from '../../src/demo/simulator-faults';
 import type { SimulatorOptions } from '../../src/demo/simulator-options';
 import type { SceneFields } from '../../src/domain/scene';
 import { RuntimeProvider } from '../../src/features/runtime/runtime-context';
@@ -41,9 +42,13 @@ export function renderApp({ initialUrl, simulator, persistence }: RenderOptions 
 
 /** Starts the app with the Living Room receiver stored, connected and probed, and no writes yet. */
 export async function renderConnectedApp(
-  options: RenderOptions & { scenes?: Partial<SceneFields>[] } = {},
+  options: RenderOptions & {
+    scenes?: Partial<SceneFields>[];
+    faults?: Partial<SimulatorFaults>;
+  } = {},
 ) {
   const context = createTestRuntime(options.simulator, options.persistence);
+  context.simulator.setFaults(options.faults ?? {});
   await context.runtime.storage.loadStore();
   const receiverId = addSimulatedReceiver(context.store, context.simulator);
   const scenes = (options.scenes ?? []).map((fields) =>
