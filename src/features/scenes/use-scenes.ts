@@ -1,15 +1,35 @@
 import type { Scene } from '../../domain/scene';
 import { isSceneActive, type SceneLimits } from '../../domain/scene-matching';
+import type { SceneEnvironment } from '../../domain/scene-warnings';
+import { getCeilings } from '../../domain/volume-limits';
 import { listScenes } from '../../storage/scenes';
+import { listSoundFavorites } from '../../storage/sound-favorites';
 import { useSession } from '../runtime/runtime-context';
 import { useClientState, useIsConnected } from '../runtime/use-client-state';
 import { useExecuteAction } from '../runtime/use-execute-action';
 import { useSelectedState } from '../runtime/use-observable';
-import { useReceiver, useStored, useVolumeLimit } from '../runtime/use-stored';
+import {
+  useInputs,
+  useReceiver,
+  useStored,
+  useVolumeLimit,
+  useVolumeUnit,
+} from '../runtime/use-stored';
 
 export function useScenes(): Scene[] {
   const receiverId = useSession().record.id;
   return useStored((store) => listScenes(store, receiverId));
+}
+
+export function useSceneEnvironment(): SceneEnvironment {
+  const receiverId = useSession().record.id;
+  return {
+    inputs: useInputs(),
+    favorites: useStored((store) => listSoundFavorites(store, receiverId)),
+    ceilingRaw: useReceiver((receiver) => getCeilings(receiver).ceilingRaw),
+    hasDbScale: useReceiver((receiver) => receiver.capabilities.hasDbScale),
+    unit: useVolumeUnit(),
+  };
 }
 
 export function useSceneLimits(): SceneLimits {
