@@ -70,7 +70,7 @@ export function Sheet({ title, subtitle, accessory, children }: SheetProps): Rea
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    sheet: { flexGrow: 0, backgroundColor: colors.surface },
+    sheet: { flexGrow: 0, width: '100%', backgroundColor: colors.surface },
     content: {
       width: '100%',
       maxWidth: sizes.maxContentWidth,
