@@ -1,4 +1,4 @@
-import { CHANNEL_CODES } from './channels';
+import { CHANNEL_CODES, CHANNEL_LABELS } from './channels';
 import type { SignalState } from './receiver-state';
 import { formatSoundMode } from './sound-modes';
 
@@ -28,6 +28,10 @@ export function formatChannelLayout(channels: string[]): string {
   );
   const floorLayout = `${earLevelCount}.${subwooferCount}`;
   return heightCount === 0 ? floorLayout : `${floorLayout}.${heightCount}`;
+}
+
+export function formatChannelNames(channels: string[]): string {
+  return channels.map((channel) => CHANNEL_LABELS[channel]).join(', ') || 'None';
 }
 
 function parseChannelFormat(channelFormat: string | null): string[] | null {

@@ -141,7 +141,10 @@ export function listSoundModeSections(
   if (commands.length === 0) return [];
   const activeModeName = state.isAllZoneStereo ? null : state.soundMode;
   if (commands.every((command) => STEREO_SOUND_MODE_COMMANDS.includes(command))) {
-    const choices = createChoices(commands.map(createCommandEntry), activeModeName);
+    const stereoCommands = STEREO_SOUND_MODE_COMMANDS.filter((command) =>
+      commands.includes(command),
+    );
+    const choices = createChoices(stereoCommands.map(createCommandEntry), activeModeName);
     return [{ label: 'Stereo', isCurrent: true, choices }];
   }
   const surroundSections = SURROUND_GROUPS.map(({ group, label }): SoundModeSection => {

@@ -8,6 +8,8 @@ async function openSheet(driver: PreviewDriver): Promise<void> {
   await driver.openHome();
   await driver.openRoute('/sheets/sound-modes');
   await driver.waitForText(/kHz/);
+  // A click removes the focus ring that the browser gives a sheet's first button.
+  await driver.page.getByRole('heading', { name: 'Sound mode' }).click();
 }
 
 export const SCENARIOS: Scenario[] = [

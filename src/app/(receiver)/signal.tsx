@@ -1,0 +1,1 @@
+export { SignalScreen as default } from '../../features/signal/signal-screen';

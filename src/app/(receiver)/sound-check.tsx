@@ -1,0 +1,1 @@
+export { SoundCheckScreen as default } from '../../features/sound-check/sound-check-screen';

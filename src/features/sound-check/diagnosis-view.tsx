@@ -1,0 +1,75 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Dot from 'lucide-react-native/icons/dot';
+import Search from 'lucide-react-native/icons/search';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '../../components/list-row';
+import { ListSection } from '../../components/list-section';
+import { StatusView } from '../../components/status-view';
+import { useAnnouncement } from '../../components/use-announcement';
+import type { Diagnosis, SoundCheck } from '../../domain/sound-check/diagnose-sound';
+import type { CheckId } from '../../domain/sound-check/sound-facts';
+import type { ColorName } from '../../theme/colors';
+import { useIsHttpControl } from '../connection/use-is-http-control';
+
+const OUTCOME_APPEARANCES: Record<Diagnosis['outcome'], { icon: LucideIcon; color: ColorName }> = {
+  fault: { icon: TriangleAlert, color: 'accentText' },
+  healthy: { icon: Check, color: 'success' },
+  inconclusive: { icon: Search, color: 'textSecondary' },
+};
+
+const CHECK_LABELS: Record<CheckId, string> = {
+  power: 'Power',
+  mute: 'Mute',
+  volume: 'Volume',
+  input: 'Input',
+  signal: 'Incoming sound',
+  mode: 'Sound mode',
+  speakers: 'Speakers playing',
+};
+
+const HTTP_NOTE =
+  'Incoming sound and speakers can’t be checked while another app is controlling the receiver.';
+
+interface CheckRowProps {
+  check: SoundCheck;
+  diagnosis: Diagnosis;
+}
+
+/** Only one cause is named, so beside a fault the other values get no pass mark. */
+function CheckRow({ check: { id, value }, diagnosis }: CheckRowProps): ReactElement {
+  const title = CHECK_LABELS[id];
+  if (value === null) return <ListRow icon={CircleDashed} title={title} value="Not checked" />;
+  if (id === diagnosis.checkId) {
+    const spokenLabel = `${title}, ${value}, likely cause`;
+    return (
+      <ListRow
+        icon={TriangleAlert}
+        tone="accent"
+        isTitleStrong
+        {...{ title, value, spokenLabel }}
+      />
+    );
+  }
+  if (diagnosis.outcome === 'fault') return <ListRow icon={Dot} title={title} value={value} />;
+  return <ListRow icon={Check} iconColor="success" title={title} value={value} />;
+}
+
+export function DiagnosisView({ diagnosis }: { diagnosis: Diagnosis }): ReactElement {
+  const isOverHttp = useIsHttpControl();
+  const { outcome, title, message, checks } = diagnosis;
+  useAnnouncement(title);
+  return (
+    <>
+      <StatusView isCompact {...OUTCOME_APPEARANCES[outcome]} title={title} message={message} />
+      <ListSection footer={isOverHttp ? HTTP_NOTE : undefined}>
+        {checks.map((check) => (
+          <CheckRow key={check.id} check={check} diagnosis={diagnosis} />
+        ))}
+      </ListSection>
+    </>
+  );
+}
