@@ -44,6 +44,14 @@ const DEFAULT_INPUT_NAMES = new Map([
   ['MXPORT', 'M-XPort'],
   ['AUXB', 'Analog In'],
   ['AUXD', 'Digital In'],
+  ['AUXC', 'Analog In 2'],
+  ['ANALOG1', 'Analog'],
+  ['ANALOGPHONO', 'Turntable'],
+  ['OPTICAL1', 'Optical'],
+  ['HDMIARC', 'HDMI ARC'],
+  ['LASTFM', 'Last.fm'],
+  ['FLICKR', 'Flickr'],
+  ['NAPSTER', 'Napster'],
   ['PORTABLE_IN', 'Portable In'],
 ]);
 

@@ -6,39 +6,29 @@ import type { Change } from '../protocol/control/control-message';
 import { encodeChange } from '../protocol/control/encode-change';
 import { getChangeKey, getQuery } from '../protocol/control/queries';
 import { type CommandQueue, PRIORITY } from './command-queue';
-import {
-  compareReport,
-  getConfirmationKey,
-  isGroupChange,
-  type Report,
-} from './confirmation-rules';
+import { compareReport, getConfirmationKey, type Report } from './confirmation-rules';
 import {
   type ChangeOptions,
   type ChangeOutcome,
   type ChangeStatus,
   getPriority,
+  isCancelledBy,
   isPowerOn,
   type PendingChange,
 } from './pending-change';
-import type { PowerOnDelay } from './power-on-delay';
 import type { StateTracker } from './state-tracker';
+import type { VerificationPolicy } from './verification-policy';
 
-const QUERY_DELAY_MS = 1_000;
-const REVERT_DELAY_MS = 2_000;
-export const RESEND_INTERVAL_MS = 300;
-export const RESEND_TIMEOUT_MS = 6_000;
-/** The HTTP status can lag this long, so an unchanged mode before then proves nothing. */
-const HTTP_LAG_MS = 3_000;
 const MAX_EARLIER_WRITE_COUNT = 20;
 
 interface ChangeTrackerOptions {
   queue: CommandQueue;
   stateTracker: StateTracker;
-  powerOnDelay: PowerOnDelay;
+  policy: VerificationPolicy;
   getVolumeLimit: (zone: ZoneId) => VolumeLimit;
-  isOverHttp: () => boolean;
   writeLine: (line: string) => void;
   onFirstWrite: (change: Change) => void;
+  onUnconfirmed: () => void;
   onPendingChange: () => void;
 }
 
@@ -58,6 +48,9 @@ export class ChangeTracker {
 
   applyChange(change: Change, options: ChangeOptions): Promise<ChangeOutcome> {
     if (change.kind === 'mute' && change.isMuted) this.protectMute(change.zone);
+    for (const pending of this.listPendingChanges()) {
+      if (isCancelledBy(pending.change, change)) this.settleChange(pending, 'superseded');
+    }
     return this.trackChange(this.clampChange(change), options);
   }
 
@@ -145,6 +138,10 @@ export class ChangeTracker {
       this.settleChange(pending, 'expired');
       return false;
     }
+    if (this.isInputOfStandbyZone(pending.change)) {
+      this.settleChange(pending, 'unconfirmed');
+      return false;
+    }
     // The limit may have been lowered while the change was queued.
     const requestedChange = pending.change;
     const change = this.clampChange(requestedChange);
@@ -158,13 +155,13 @@ export class ChangeTracker {
     if (pending.firstWrittenAt === null) {
       pending.firstWrittenAt = pending.lastWrittenAt;
       this.options.onFirstWrite(change);
-      const timeoutMs = this.isPolled(pending) ? RESEND_TIMEOUT_MS : REVERT_DELAY_MS;
+      const timeoutMs = this.options.policy.getTimeoutMs(pending);
       pending.deadlineTimer = setTimeout(
         () => this.settleChange(pending, 'unconfirmed'),
         timeoutMs,
       );
     }
-    this.scheduleQuery(pending, this.getFirstQueryDelayMs(pending));
+    this.scheduleQuery(pending, this.options.policy.getFirstQueryDelayMs(pending));
     if (isMuteRestored && change.kind === 'volume') {
       void this.trackChange(
         { kind: 'mute', zone: change.zone, isMuted: true },
@@ -182,31 +179,11 @@ export class ChangeTracker {
     return this.options.stateTracker.state.zones[change.zone].mute === true;
   }
 
-  private isResendable(pending: PendingChange): boolean {
-    if (this.options.isOverHttp() && isGroupChange(pending.change)) return false;
-    const isAfterPowerOn = this.options.powerOnDelay.phase !== 'ended';
-    return pending.options.shouldResend === true || isPowerOn(pending.change) || isAfterPowerOn;
-  }
-
-  private isPolled(pending: PendingChange): boolean {
-    return this.isResendable(pending) || this.options.isOverHttp();
-  }
-
-  /** A mode change is slow, and a repeated group command steps on, so it is resent later. */
-  private getResendDelayMs({ change }: PendingChange): number {
-    return change.kind === 'soundModeCommand' ? QUERY_DELAY_MS : RESEND_INTERVAL_MS;
-  }
-
-  private getFirstQueryDelayMs(pending: PendingChange): number {
-    const { stateTracker } = this.options;
-    const { change } = pending;
-    // The receiver reports nothing for an unchanged value, and a group only when asked.
-    const isReportUnlikely =
-      change.kind === 'sleep' ||
-      (isGroupChange(change) && stateTracker.hasSoundModeGroupReports()) ||
-      (pending.earlierWrites.length === 0 && stateTracker.isInEffect(change));
-    if (isReportUnlikely) return 0;
-    return this.isPolled(pending) ? this.getResendDelayMs(pending) : QUERY_DELAY_MS;
+  /** An input command would turn the zone on, at a volume that nothing checks. */
+  private isInputOfStandbyZone(change: Change): boolean {
+    if (change.kind !== 'input') return false;
+    const isTurningOn = this.listPendingChanges().some((pending) => isPowerOn(pending.change));
+    return !isTurningOn && this.options.stateTracker.state.zones[change.zone].power === false;
   }
 
   private scheduleQuery(pending: PendingChange, delayMs: number): void {
@@ -226,19 +203,12 @@ export class ChangeTracker {
     const hasGroupReports = this.options.stateTracker.hasSoundModeGroupReports();
     this.options.writeLine(getQuery(getConfirmationKey(pending.change, hasGroupReports)));
     pending.wasQueried = true;
-    this.scheduleQuery(pending, this.isPolled(pending) ? RESEND_INTERVAL_MS : QUERY_DELAY_MS);
+    this.scheduleQuery(pending, this.options.policy.getQueryIntervalMs(pending));
     return true;
   }
 
   private checkReport(pending: PendingChange, report: Report): void {
-    const sinceWriteMs = Date.now() - (pending.lastWrittenAt ?? Date.now());
-    const context = {
-      hasSoundModeGroupReports: this.options.stateTracker.hasSoundModeGroupReports(),
-      previousSoundMode: pending.previousSoundMode,
-      isCommandSurelyApplied: this.options.isOverHttp()
-        ? sinceWriteMs >= HTTP_LAG_MS
-        : !pending.wasQueried || this.options.powerOnDelay.phase === 'ended',
-    };
+    const context = this.options.policy.getConfirmationContext(pending);
     const verdict = compareReport(pending.change, report, context);
     if (verdict === 'unrelated') return;
 
@@ -249,8 +219,8 @@ export class ChangeTracker {
     if (verdict === 'confirms') {
       this.options.stateTracker.recordConfirmation(pending.change, pending.lastWrittenAt);
       this.settleChange(pending, 'confirmed');
-    } else if (pending.wasQueried && this.isResendable(pending)) {
-      if (sinceWriteMs >= this.getResendDelayMs(pending)) this.enqueueWrite(pending);
+    } else if (this.options.policy.shouldResend(pending)) {
+      this.enqueueWrite(pending);
     }
   }
 
@@ -266,6 +236,7 @@ export class ChangeTracker {
     this.options.queue.removeEntry(key);
     this.pendingByKey.delete(key);
     pending.resolve({ status, change: pending.change });
+    if (status === 'unconfirmed') this.options.onUnconfirmed();
     this.options.onPendingChange();
   }
 }

@@ -2,7 +2,7 @@ import type { Change, ControlMessage } from '../protocol/control/control-message
 import { PRIORITY, type Priority } from './command-queue';
 
 /**
- * `superseded`: a newer change, a mute or a cancelled scene took over. `unconfirmed`: the receiver
+ * `superseded`: a newer change, a mute, power-off or a cancelled scene took over. `unconfirmed`: the receiver
  * never reported the value. `expired`: `expiresAt` passed before the write.
  */
 export type ChangeStatus = 'confirmed' | 'superseded' | 'unconfirmed' | 'disconnected' | 'expired';
@@ -43,6 +43,14 @@ export interface PendingChange {
 
 export function isPowerOn(change: Change | ControlMessage): boolean {
   return (change.kind === 'power' || change.kind === 'unitPower') && change.isOn;
+}
+
+/** Turning a zone off drops its other changes, which would be ignored or would turn it on again. */
+export function isCancelledBy(change: Change, newerChange: Change): boolean {
+  if (newerChange.kind === 'unitPower') return !newerChange.isOn && change.kind !== 'unitPower';
+  if (newerChange.kind !== 'power' || newerChange.isOn) return false;
+  if (change.kind === 'power' || change.kind === 'unitPower') return false;
+  return ('zone' in change ? change.zone : 'main') === newerChange.zone;
 }
 
 export function getPriority(change: Change): Priority {

@@ -5,6 +5,7 @@ import { ZONE_IDS, type ZoneId } from '../domain/zones';
 import type { Change } from '../protocol/control/control-message';
 import { parseLine } from '../protocol/control/parse-line';
 import { getChangeKey, getQuery, getStateKey, type StateKey } from '../protocol/control/queries';
+import { BackgroundQueries } from './background-queries';
 import { ChangeTracker } from './change-tracker';
 import type { ClientState } from './client-state';
 import { CommandQueue, PRIORITY } from './command-queue';
@@ -22,6 +23,7 @@ import { getStallMs, isPowerReportMissing, listDependentKeys } from './report-ef
 import { StateTracker } from './state-tracker';
 import { TrafficLog } from './traffic-log';
 import { ValueReader } from './value-reader';
+import { VerificationPolicy } from './verification-policy';
 
 export interface ReceiverClientOptions extends HostOptions {
   /** Called at each volume write. */
@@ -41,11 +43,11 @@ export class ReceiverClient implements Observable<ClientState> {
   private readonly stateTracker: StateTracker;
   private readonly changeTracker: ChangeTracker;
   private readonly prober: Prober;
+  private readonly backgroundQueries: BackgroundQueries;
   private readonly supervisor: ConnectionSupervisor;
   private readonly state: ObservableValue<ClientState>;
   private connectionState = IDLE_CONNECTION_STATE;
   private isPublishingPaused = false;
-  private isHeartbeatUnanswered = false;
   private isWaking = false;
 
   constructor(private readonly options: ReceiverClientOptions) {
@@ -59,16 +61,29 @@ export class ReceiverClient implements Observable<ClientState> {
     this.changeTracker = new ChangeTracker({
       ...sharedOptions,
       stateTracker: this.stateTracker,
-      powerOnDelay: this.powerOnDelay,
+      policy: new VerificationPolicy(
+        this.stateTracker,
+        this.powerOnDelay,
+        sharedOptions.isOverHttp,
+      ),
       onFirstWrite: (change) => this.handleFirstWrite(change),
+      onUnconfirmed: () => this.backgroundQueries.requestResync(),
       onPendingChange: () => this.publishState(),
     });
     this.prober = new Prober({ ...sharedOptions, onStageChange: () => this.publishState() });
+    this.backgroundQueries = new BackgroundQueries({
+      ...sharedOptions,
+      isIdle: () => this.changeTracker.isIdle() && this.powerOnDelay.phase === 'ended',
+      writeUnloggedLine: (line) => this.supervisor.connection?.writeLine(line),
+    });
     this.supervisor = new ConnectionSupervisor({
       ...sharedOptions,
-      onStateStale: () => this.prober.startProbe(),
+      onStateStale: () => {
+        this.backgroundQueries.postponeResync();
+        this.prober.startProbe();
+      },
       onLines: (lines) => this.handleLines(lines),
-      onPing: (isOverdue) => this.enqueueHeartbeat(isOverdue),
+      onPing: (isOverdue) => this.backgroundQueries.enqueuePing(isOverdue),
       onInterruption: (cause) => this.discardWork(cause === 'otherReceiver'),
       onStateChange: (connectionState) => {
         this.connectionState = connectionState;
@@ -147,35 +162,22 @@ export class ReceiverClient implements Observable<ClientState> {
 
   private writeLine(line: string): void {
     this.supervisor.connection?.writeLine(line);
+    this.backgroundQueries.recordLoggedWrite();
     this.trafficLog.appendLines('out', [line]);
-  }
-
-  /** A heartbeat stays out of the log. An overdue one must not wait behind unanswered commands. */
-  private enqueueHeartbeat(isOverdue: boolean): void {
-    this.queue.enqueueEntry({
-      key: 'heartbeat',
-      priority: isOverdue ? PRIORITY.powerOrVolume : PRIORITY.query,
-      isHoldable: false,
-      write: () => {
-        this.supervisor.connection?.writeLine(getQuery('unitPower'));
-        this.isHeartbeatUnanswered = true;
-        return true;
-      },
-    });
   }
 
   private handleLines(lines: string[]): boolean {
     const loggedLines: string[] = [];
     const isOverHttp = this.isOverHttp();
+    const nowMs = Date.now();
     let hasKnownMessage = false;
     this.isPublishingPaused = true;
     this.stateTracker.beginChunk();
     for (const line of lines) {
       const message = parseLine(line);
       const isChange = message.kind !== 'unknown' && this.handleReport(message);
-      const isHeartbeatReply = message.kind === 'unitPower' && this.isHeartbeatUnanswered;
-      if (isHeartbeatReply) this.isHeartbeatUnanswered = false;
-      if (isChange || !(isHeartbeatReply || isOverHttp)) loggedLines.push(line);
+      const isRoutine = this.backgroundQueries.claimReply(message, nowMs) || isOverHttp;
+      if (isChange || !isRoutine) loggedLines.push(line);
       hasKnownMessage ||= message.kind !== 'unknown';
     }
     this.isPublishingPaused = false;

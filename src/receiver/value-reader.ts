@@ -1,6 +1,6 @@
 import { getQuery, type StateKey } from '../protocol/control/queries';
-import { RESEND_INTERVAL_MS, RESEND_TIMEOUT_MS } from './change-tracker';
 import { type CommandQueue, PRIORITY } from './command-queue';
+import { RESEND_INTERVAL_MS, RESEND_TIMEOUT_MS } from './verification-policy';
 
 interface PendingRead {
   result: Promise<boolean>;

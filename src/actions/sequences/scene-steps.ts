@@ -1,5 +1,5 @@
-import { FOLLOW_MAIN_INPUT_CODE } from '../../domain/inputs';
 import type { Scene } from '../../domain/scene';
+import { isInputMissing } from '../../domain/scene-warnings';
 import { clampVolume } from '../../domain/volume';
 import { ZONE_LABELS, type ZoneId } from '../../domain/zones';
 import { getSoundFavorite } from '../../storage/sound-favorites';
@@ -20,15 +20,6 @@ interface ZoneTarget {
   volumeRaw: number | null;
   /** Runs between the input and the volume. */
   soundSteps: Step[];
-}
-
-/** No input list has Bluetooth, and a CD receiver's list holds only the inputs seen so far. */
-function isInputMissing(session: ReceiverSession, inputCode: string): boolean {
-  const inputs = session.record.listInputs();
-  const input = inputs.find(({ code }) => code === inputCode);
-  if (input !== undefined) return !input.visible;
-  if (inputCode === 'BT' || inputCode === FOLLOW_MAIN_INPUT_CODE) return false;
-  return inputs.length > 0 && session.record.getReceiver().capabilities.hasDbScale;
 }
 
 function listZoneSteps(session: ReceiverSession, target: ZoneTarget): Step[] {
@@ -83,9 +74,11 @@ function planSoundSteps(session: ReceiverSession, scene: Scene, warnings: string
 
 /** The order is power, input, sound, volume, Zone 2. */
 export function planScene(session: ReceiverSession, scene: Scene): ScenePlan {
+  const { hasDbScale, zoneCount } = session.record.getReceiver().capabilities;
+  const inputs = session.record.listInputs();
   const warnings: string[] = [];
   const checkInput = (inputCode: string | null, subject: string): string | null => {
-    if (inputCode === null || !isInputMissing(session, inputCode)) return inputCode;
+    if (inputCode === null || !isInputMissing(inputCode, inputs, hasDbScale)) return inputCode;
     warnings.push(`${subject} is no longer on the receiver, so it was skipped.`);
     return null;
   };
@@ -96,7 +89,7 @@ export function planScene(session: ReceiverSession, scene: Scene): ScenePlan {
     soundSteps: planSoundSteps(session, scene, warnings),
   });
 
-  const hasZone2 = session.record.getReceiver().capabilities.zoneCount >= 2;
+  const hasZone2 = zoneCount >= 2;
   if (scene.zone2Action === 'on' && hasZone2) {
     const inputCode = checkInput(scene.zone2InputCode, 'Its Zone 2 input');
     const volumeRaw = scene.zone2VolumeRaw;

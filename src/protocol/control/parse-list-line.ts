@@ -13,7 +13,7 @@ const GROUPS_BY_TOKEN = new Map<string, SoundModeGroup>([
 ]);
 
 /** `SSFUNGDN...` and `SSFUNGAR...` share the prefix of the input names but are not inputs. */
-const NON_INPUT_PATTERN = /^(GDN|GAR)/;
+const NON_INPUT_PATTERN = /^(GDN|GAR|END$)/;
 
 function splitAtFirstSpace(text: string): [head: string, tail: string] {
   const index = text.indexOf(' ');
