@@ -7,14 +7,26 @@ import { PROJECT_DIRECTORY, runExpo } from './run-expo';
 
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/features/about/licences.json');
 const LICENCE_FILE_NAME = /^(licen[cs]e|copying)/i;
+const HEADER_NOTICE = /Copyright (\(c\)|©) .*/;
 /** Greedy, so that a nested package is matched instead of its parent. */
 const PACKAGE_DIRECTORY = /node_modules\/(.*node_modules\/)?(@[^/]+\/)?[^/]+/;
 
 interface Manifest {
   name: string;
   license?: string;
-  author?: string | { name: string };
+  repository?: string | { url: string };
   dependencies?: Record<string, string>;
+}
+
+interface SourceMap {
+  sources: string[];
+  sourcesContent: (string | null)[];
+}
+
+interface BundledSource {
+  /** Relative to the project; undefined for the app's own files. */
+  packageDirectory: string | undefined;
+  content: string;
 }
 
 function readJson<Value>(filePath: string): Value {
@@ -22,15 +34,19 @@ function readJson<Value>(filePath: string): Value {
 }
 
 /** The source files of the iOS and Android release bundles. */
-function listBundledSources(): string[] {
+function listBundledSources(): BundledSource[] {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'licences-'));
   try {
     const options = ['--source-maps', '--no-bytecode', '--output-dir', outputDirectory];
     runExpo(['export', ...options], PROJECT_DIRECTORY);
     return readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' })
       .filter((fileName) => fileName.endsWith('.map'))
-      .flatMap(
-        (fileName) => readJson<{ sources: string[] }>(path.join(outputDirectory, fileName)).sources,
+      .map((fileName) => readJson<SourceMap>(path.join(outputDirectory, fileName)))
+      .flatMap(({ sources, sourcesContent }) =>
+        sources.map((source, index) => ({
+          packageDirectory: PACKAGE_DIRECTORY.exec(source)?.[0],
+          content: sourcesContent[index] ?? '',
+        })),
       );
   } finally {
     rmSync(outputDirectory, { recursive: true, force: true });
@@ -38,29 +54,44 @@ function listBundledSources(): string[] {
 }
 
 /** Direct dependencies count too, because some of them ship only native code. */
-function listShippedPackageDirectories(): string[] {
+function listPackageDirectories(sources: BundledSource[]): string[] {
   const { dependencies = {} } = readJson<Manifest>(path.join(PROJECT_DIRECTORY, 'package.json'));
   const directories = [
     ...Object.keys(dependencies).map((name) => `node_modules/${name}`),
-    ...listBundledSources().flatMap((source) => PACKAGE_DIRECTORY.exec(source)?.[0] ?? []),
+    ...sources.flatMap(({ packageDirectory }) => packageDirectory ?? []),
   ];
-  return [...new Set(directories)].map((directory) => path.join(PROJECT_DIRECTORY, directory));
+  return [...new Set(directories)].sort();
 }
 
-function readPackageLicence(directory: string): PackageLicence {
-  const { name, license, author } = readJson<Manifest>(path.join(directory, 'package.json'));
+/** Credits a package that names no copyright holder in a licence file or a source header. */
+function describeOrigin({ name, repository }: Manifest): string {
+  const url = typeof repository === 'string' ? repository : repository?.url;
+  const address = url?.replace(/^.*\/\/(git@)?|\.git$/g, '');
+  return `By the authors of ${address ?? name}`;
+}
+
+/** One entry per licence file, or one entry with a `fallbackNotice`. */
+function readPackageLicences(directory: string, sources: BundledSource[]): PackageLicence[] {
+  const absoluteDirectory = path.join(PROJECT_DIRECTORY, directory);
+  const manifest = readJson<Manifest>(path.join(absoluteDirectory, 'package.json'));
+  const { name, license } = manifest;
   if (license === undefined) throw new Error(`package.json of ${name} has no license field`);
-  const fileName = readdirSync(directory).find((entry) => LICENCE_FILE_NAME.test(entry));
-  return {
-    name,
-    licenceId: license,
-    authorName: typeof author === 'string' ? author.replace(/\s*[<(].*/, '') : author?.name,
-    fileText:
-      fileName === undefined ? undefined : readFileSync(path.join(directory, fileName), 'utf8'),
-  };
+  const fileTexts = readdirSync(absoluteDirectory)
+    .filter((fileName) => LICENCE_FILE_NAME.test(fileName))
+    .map((fileName) => readFileSync(path.join(absoluteDirectory, fileName), 'utf8'));
+  if (fileTexts.length > 0) {
+    return fileTexts.map((fileText) => ({ name, licenceId: license, fileText }));
+  }
+  const [headerNotice] = sources
+    .filter(({ packageDirectory }) => packageDirectory === directory)
+    .flatMap(({ content }) => HEADER_NOTICE.exec(content)?.[0] ?? []);
+  return [{ name, licenceId: license, fallbackNotice: headerNotice ?? describeOrigin(manifest) }];
 }
 
-const licences = createLicenceList(listShippedPackageDirectories().map(readPackageLicence));
+const sources = listBundledSources();
+const licences = createLicenceList(
+  listPackageDirectories(sources).flatMap((directory) => readPackageLicences(directory, sources)),
+);
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(licences, null, 2)}\n`);
 const packageCount = licences.flatMap((licence) => licence.packages).length;
 console.log(`Wrote ${licences.length} licence texts for ${packageCount} packages`);

@@ -3,14 +3,15 @@ import type { Licence } from '../../src/features/about/licence';
 export interface PackageLicence {
   name: string;
   licenceId: string;
-  authorName?: string;
   /** Undefined where the package was published without a licence file. */
   fileText?: string;
+  /** Replaces the copyright lines of a package without `fileText`. */
+  fallbackNotice?: string;
 }
 
 /** Case-sensitive, because a wrapped clause can start with "copyright notice". */
 const COPYRIGHT_LINE = /^(Copyright (?!\[yyyy\]|\{yyyy\})|All rights reserved)/;
-const TITLE_LINE = /^(#+ )?\(?(The )?(MIT|ISC|BSD.*) Licen[cs]e( \(MIT\))?\)?:?$|^=+$/i;
+const TITLE_LINE = /^(.{0,30}\b(MIT|ISC|BSD)\b.{0,30}|[=-]+)$/;
 
 /** Separates the copyright lines, which differ between packages, from the shared terms. */
 function splitLicenceFile(fileText: string): { notices: string[]; text: string } {
@@ -54,11 +55,11 @@ export function createLicenceList(packageLicences: PackageLicence[]): Licence[] 
   }
 
   const licences = [...licencesByKey.values()].sort(compareByPackageCount);
-  for (const { name, licenceId, authorName, fileText } of packageLicences) {
+  for (const { name, licenceId, fallbackNotice, fileText } of packageLicences) {
     if (fileText !== undefined) continue;
     const licence = licences.find(({ id }) => id === licenceId);
     if (licence === undefined) throw new Error(`no package has a text of ${licenceId} for ${name}`);
-    addPackage(licence, name, authorName ? [`By ${authorName}`] : []);
+    addPackage(licence, name, fallbackNotice === undefined ? [] : [fallbackNotice]);
   }
   licences.forEach(({ packages }) => packages.sort((a, b) => a.name.localeCompare(b.name, 'en')));
   return licences;

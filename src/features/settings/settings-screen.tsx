@@ -6,7 +6,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Share from 'lucide-react-native/icons/share';
 import Terminal from 'lucide-react-native/icons/terminal';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
 
 import { ListRow } from '../../components/list-row';
 import { ListSection } from '../../components/list-section';
@@ -14,6 +13,7 @@ import { Screen } from '../../components/screen';
 import { LargeHeader } from '../../components/screen-header';
 import { ReceiverListSection } from '../receivers/receiver-list-section';
 import { useServices } from '../runtime/runtime-context';
+import { WIDGETS_HELP_TITLE } from '../widgets-help/help-topics';
 import { VolumeSection } from './volume-section';
 
 export function SettingsScreen(): ReactElement {
@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.push('/diagnostics')}
         />
         <ListRow
-          title={Platform.OS === 'android' ? 'Widgets and tiles' : 'Widgets and voice'}
+          title={WIDGETS_HELP_TITLE}
           icon={LayoutGrid}
           onPress={() => router.push('/widgets-help')}
         />

@@ -84,7 +84,7 @@ function LimitRows(): ReactElement {
       <NightModeRow />
       <ListRow
         title="Night limit"
-        subtitle={[ownerName, scheduleText].filter(Boolean).join(' · ')}
+        subtitle={[ownerName, scheduleText].filter(Boolean).join('\n')}
         value={formatVolume(nightCeilingRaw, unit)}
         icon={Volume1}
         onPress={() => router.push('/night-mode')}
@@ -105,7 +105,7 @@ export function VolumeSection(): ReactElement {
       header="Volume"
       footer={
         hasSeveralReceivers
-          ? 'Each receiver has its own two limits. Switch receivers on Home to set another’s.'
+          ? 'Each receiver has its own two limits. To set another receiver’s, switch to it on Home.'
           : undefined
       }
     >

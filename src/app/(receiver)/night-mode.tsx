@@ -1,0 +1,1 @@
+export { NightModeScreen as default } from '../../features/settings/night-mode-screen';

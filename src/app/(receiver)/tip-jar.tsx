@@ -1,0 +1,1 @@
+export { TipJarScreen as default } from '../../features/tips/tip-jar-screen';

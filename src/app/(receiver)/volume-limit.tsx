@@ -1,0 +1,1 @@
+export { VolumeLimitScreen as default } from '../../features/settings/volume-limit-screen';

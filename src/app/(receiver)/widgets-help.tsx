@@ -1,0 +1,1 @@
+export { WidgetsHelpScreen as default } from '../../features/widgets-help/widgets-help-screen';

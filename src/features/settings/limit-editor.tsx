@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button } from '../../components/button';
+import { ConfirmDialog } from '../../components/confirm-dialog';
+import { Screen } from '../../components/screen';
+import { CompactHeader } from '../../components/screen-header';
+import { useDiscardGuard } from '../scenes/editor/use-discard-guard';
+
+interface LimitEditorProps {
+  title: string;
+  hasChanges: boolean;
+  hasError?: boolean;
+  onSave: () => void;
+  children: ReactNode;
+}
+
+/** Applies changes only on Save: a limit that a drag passed on its way would lower the volume. */
+export function LimitEditor({
+  title,
+  hasChanges,
+  hasError = false,
+  onSave,
+  children,
+}: LimitEditorProps): ReactElement {
+  const guard = useDiscardGuard(hasChanges);
+
+  function saveChanges(): void {
+    onSave();
+    guard.closeWithoutAsking();
+  }
+
+  return (
+    <Screen
+      header={<CompactHeader title={title} onBack={() => router.back()} />}
+      footer={<Button label="Save" isDisabled={!hasChanges || hasError} onPress={saveChanges} />}
+    >
+      {children}
+      <ConfirmDialog
+        isVisible={guard.isAsking}
+        title="Discard your changes?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={guard.confirmDiscard}
+        onCancel={guard.cancelDiscard}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { screen } from 'expo-router/testing-library';
+
+import { listTips } from '../../src/storage/tips';
+import { renderConnectedApp } from '../support/render-app';
+import { pressButton, setSwitch } from '../support/settings-actions';
+
+async function cancelTip() {
+  const app = await renderConnectedApp({ initialUrl: '/settings' });
+  app.standIns.nextTipStatus.setState('cancelled');
+  await pressButton('Tip jar');
+  await pressButton('Small tip');
+  return app;
+}
+
+test('a cancelled purchase stores no tip', async () => {
+  const { store } = await cancelTip();
+  expect(listTips(store)).toEqual([]);
+});
+
+test('the tip jar shows no error and offers the tip again', async () => {
+  await cancelTip();
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Small tip' })).toBeEnabled();
+});
+
+test('the app still controls the receiver', async () => {
+  const { listCommands } = await cancelTip();
+  await pressButton('Back');
+  await setSwitch('Night Mode', true);
+  expect(listCommands()).toEqual(['MV45']);
+});
