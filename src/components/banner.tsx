@@ -11,6 +11,7 @@ import { useControlColor } from './surface';
 import { Text } from './text';
 import { TONES } from './tones';
 import { useAnnouncement } from './use-announcement';
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 interface BannerProps {
   tone: 'danger' | 'warning' | 'info';
@@ -39,10 +40,13 @@ export function Banner({
     info: useControlColor(),
   };
   const { color } = TONES[tone];
+  // Beside an action, a narrow window has no width for the icon within three lines of text.
+  const isIconHidden = useIsNarrowWindow() && action !== undefined;
   useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: fillColors[tone] }]}>
-      {isBusy ? <Spinner color={color} /> : <Icon icon={icon} color={color} />}
+      {isBusy && <Spinner color={color} />}
+      {!isBusy && !isIconHidden && <Icon icon={icon} color={color} />}
       <View accessible role="alert" style={styles.texts}>
         <Text variant="bodyStrong" style={styles.title}>
           {title}

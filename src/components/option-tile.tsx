@@ -1,19 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radii, spacing } from '../theme/metrics';
 import { Icon } from './icon';
 import { PressableBase, type PressableRole } from './pressable-base';
 import { useSelectableStyle } from './surface';
 import { Text } from './text';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { useIsNarrowWindow } from './use-is-narrow-window';
 
 interface OptionTileProps {
   label: string;
@@ -39,7 +32,7 @@ export function OptionTile({
   ...pressableProps
 }: OptionTileProps): ReactElement {
   const selectableStyle = useSelectableStyle(isSelected);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const rowVariant = isNarrow ? 'smallLabel' : 'label';
   const color = isSelected ? 'accentText' : 'textPrimary';
   const align = icon ? 'left' : 'center';
