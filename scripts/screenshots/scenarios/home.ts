@@ -110,10 +110,12 @@ export const SCENARIOS: Scenario[] = [
   createScenario('home-long-names', {
     simulator: {
       friendlyName: 'Living Room and Kitchen Speakers',
-      initialState: { inputs: [{ code: 'NET', name: 'Music in every room', isHidden: false }] },
+      initialState: {
+        inputs: [{ code: 'MPLAY', name: 'Apple TV 4K in the big cabinet', isHidden: false }],
+      },
     },
     scenes: MANY_SCENES,
-    remoteCommands: ['MSMCH STEREO', 'Z2ON', 'Z3ON'],
+    remoteCommands: ['SIMPLAY', 'MSMCH STEREO', 'Z2ON', 'Z3ON'],
   }),
   createScenario('home-small-phone', { device: 'smallPhone' }),
   createScenario('home-small-phone-fader', {
@@ -125,4 +127,5 @@ export const SCENARIOS: Scenario[] = [
   createScenario('home-landscape', { device: 'landscapePhone' }),
   createScenario('home-landscape-standby', { device: 'landscapePhone', simulator: STANDBY }),
   createScenario('home-tablet', { device: 'tablet' }),
+  createScenario('home-tablet-standby', { device: 'tablet', simulator: STANDBY }),
 ];

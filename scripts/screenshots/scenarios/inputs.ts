@@ -1,5 +1,8 @@
+import { MODELS } from '../../../src/demo/models';
 import type { PreviewDriver } from '../../browser/preview-driver';
 import type { Scenario } from '../scenario';
+
+const HIDDEN_INPUTS = MODELS.avcA10h.inputs.map((input) => ({ ...input, isHidden: true }));
 
 async function openInputs(driver: PreviewDriver, zone = 'main'): Promise<void> {
   await driver.openHome();
@@ -15,7 +18,7 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'inputs-empty',
-    simulator: { initialState: { inputs: [{ code: 'NET', name: 'HEOS Music', isHidden: true }] } },
+    simulator: { initialState: { inputs: HIDDEN_INPUTS } },
     arrangeState: openInputs,
   },
   {

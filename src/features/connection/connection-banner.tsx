@@ -47,8 +47,8 @@ function FailureBanner(): ReactElement {
         tone="danger"
         icon={ShieldAlert}
         title="Local Network access is off"
-        message="Allow it for this app"
-        action={{ label: 'Settings', onPress: () => void openSystemSettings() }}
+        message="Turn it on for this app"
+        action={{ label: 'Allow', onPress: () => void openSystemSettings() }}
       />
     );
   }
@@ -62,7 +62,7 @@ function FailureBanner(): ReactElement {
       />
     );
   }
-  const hint = 'On the receiver, set Network Control to Always On, or restart it.';
+  const hint = 'Restart it, or set its Network Control to Always On.';
   const message = failureCount >= HINT_FAILURE_COUNT && !isDemo ? hint : retryText;
   return (
     <Banner

@@ -2,17 +2,22 @@ import { DIAL_HEIGHT_RATIO } from '../../components/volume/drag-math';
 import { sizes, spacing } from '../../theme/metrics';
 
 export const HEADER_HEIGHT = 52;
-export const SHORTCUT_HEIGHT = 52;
-const MINI_PLAYER_HEIGHT = 60;
+export const COLUMN_GAP = spacing.xxxl;
+export const MAX_TWO_COLUMN_WIDTH = 960;
+const MIN_TWO_COLUMN_WIDTH = 640;
+/** With the gap below it. */
+const MINI_PLAYER_HEIGHT = 68;
+/** The height of a tablet's header and columns with six scenes. */
+const TABLET_CONTENT_HEIGHT = 720;
+/** Below this height, the gaps and the buttons shrink. */
+const MIN_REGULAR_HEIGHT = 640;
 
 const MIN_DIAL_SIZE = 180;
 const MAX_PHONE_DIAL_SIZE = 340;
 const MAX_TABLET_DIAL_SIZE = 420;
-const MIN_TWO_COLUMN_WIDTH = 640;
-const MAX_TWO_COLUMN_WIDTH = 960;
-/** Below this height, the gaps and the buttons shrink, and the notices need scrolling. */
-const MIN_REGULAR_HEIGHT = 640;
-export const COLUMN_GAP = spacing.xxxl;
+
+const REGULAR_METRICS = { isCompact: false, rowGap: spacing.md, buttonSize: 52 };
+const COMPACT_METRICS = { isCompact: true, rowGap: 6, buttonSize: sizes.minTarget };
 
 interface HomeLayoutInputs {
   /** The window without the safe area insets and the tab bar. */
@@ -22,10 +27,13 @@ interface HomeLayoutInputs {
 }
 
 export interface HomeLayout {
-  columnCount: 1 | 2;
+  arrangement: 'portrait' | 'landscape' | 'tablet';
   isCompact: boolean;
-  maxWidth: number;
+  /** Whether the rows need scrolling even with the smallest dial. */
+  isOverflowing: boolean;
+  topOffset: number;
   rowGap: number;
+  /** The height of the volume buttons and of the shortcuts. */
   buttonSize: number;
   dialSize: number;
   /** The height in which the dial or the fader is centered. */
@@ -45,26 +53,33 @@ function getDialSize(width: number, height: number, maxSize: number): number {
  * counted, so that no change of the receiver's state moves a control.
  */
 export function getHomeLayout({ width, height, hasMiniPlayer }: HomeLayoutInputs): HomeLayout {
-  const isCompact = height < MIN_REGULAR_HEIGHT;
-  const rowGap = isCompact ? spacing.sm : spacing.md;
-  const buttonSize = isCompact ? sizes.minTarget : 52;
-  const sharedValues = { isCompact, rowGap, buttonSize };
+  const metrics = height < MIN_REGULAR_HEIGHT ? COMPACT_METRICS : REGULAR_METRICS;
+  const { isCompact, rowGap, buttonSize } = metrics;
 
   if (width >= MIN_TWO_COLUMN_WIDTH) {
     const columnWidth = (Math.min(width, MAX_TWO_COLUMN_WIDTH) - COLUMN_GAP) / 2 - spacing.xl;
     const freeHeight = height - sumRowHeights([buttonSize, sizes.minTarget], rowGap);
     const dialSize = getDialSize(columnWidth, freeHeight, MAX_TABLET_DIAL_SIZE);
-    const volumeHeight = dialSize * DIAL_HEIGHT_RATIO;
-    const maxWidth = MAX_TWO_COLUMN_WIDTH;
-    return { ...sharedValues, columnCount: 2, maxWidth, dialSize, volumeHeight };
+    return {
+      ...metrics,
+      arrangement: isCompact ? 'landscape' : 'tablet',
+      isOverflowing: freeHeight < MIN_DIAL_SIZE * DIAL_HEIGHT_RATIO,
+      topOffset: Math.max(0, (height - TABLET_CONTENT_HEIGHT) / 2),
+      dialSize,
+      volumeHeight: dialSize * DIAL_HEIGHT_RATIO,
+    };
   }
 
-  const rowHeights = [HEADER_HEIGHT, sizes.tile, buttonSize, sizes.minTarget, SHORTCUT_HEIGHT];
-  const noticeHeight = isCompact ? 0 : sizes.minTarget;
-  const miniPlayerHeight = hasMiniPlayer ? MINI_PLAYER_HEIGHT + spacing.sm : 0;
-  const freeHeight = height - sumRowHeights(rowHeights, rowGap) - noticeHeight - miniPlayerHeight;
+  const rowHeights = [HEADER_HEIGHT, sizes.tile, buttonSize, sizes.minTarget, buttonSize];
+  const footerHeight = sizes.minTarget + (hasMiniPlayer ? MINI_PLAYER_HEIGHT : 0);
+  const freeHeight = height - sumRowHeights(rowHeights, rowGap) - footerHeight;
   const dialSize = getDialSize(width - 2 * spacing.xl, freeHeight, MAX_PHONE_DIAL_SIZE);
-  const volumeHeight = Math.max(freeHeight, dialSize * DIAL_HEIGHT_RATIO);
-  const maxWidth = sizes.maxContentWidth;
-  return { ...sharedValues, columnCount: 1, maxWidth, dialSize, volumeHeight };
+  return {
+    ...metrics,
+    arrangement: 'portrait',
+    isOverflowing: freeHeight < MIN_DIAL_SIZE * DIAL_HEIGHT_RATIO,
+    topOffset: 0,
+    dialSize,
+    volumeHeight: Math.max(freeHeight, dialSize * DIAL_HEIGHT_RATIO),
+  };
 }

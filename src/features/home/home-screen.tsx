@@ -7,11 +7,12 @@ import { sizes, spacing } from '../../theme/metrics';
 import { MiniPlayer } from '../now-playing/mini-player';
 import { useDisplayedState } from '../runtime/use-client-state';
 import { useReceiver } from '../runtime/use-stored';
+import { SceneChips } from '../scenes/scene-chips';
 import { SceneGrid } from '../scenes/scene-grid';
 import { HomeHeader } from './home-header';
-import { COLUMN_GAP, getHomeLayout, type HomeLayout } from './home-layout';
+import { COLUMN_GAP, getHomeLayout, type HomeLayout, MAX_TWO_COLUMN_WIDTH } from './home-layout';
+import { LimitWarningRow } from './limit-warning-row';
 import { NoticeRow } from './notice-row';
-import { SceneRow } from './scene-row';
 import { ShortcutRow } from './shortcut-row';
 import { SourceRow } from './source-row';
 import { StandbyPanel } from './standby-panel';
@@ -22,7 +23,7 @@ interface ArrangementProps {
   isInStandby: boolean;
 }
 
-function OneColumnHome({ layout, isInStandby }: ArrangementProps): ReactElement {
+function PortraitHome({ layout, isInStandby }: ArrangementProps): ReactElement {
   return (
     <Screen
       header={
@@ -43,10 +44,13 @@ function OneColumnHome({ layout, isInStandby }: ArrangementProps): ReactElement 
           <View style={{ gap: layout.rowGap }}>
             <SourceRow />
             <VolumePanel layout={layout} />
-            <SceneRow />
-            <ShortcutRow />
+            {/* Scenes have their own tab, but the tiles are the only way to the inputs. */}
+            <LimitWarningRow>
+              <SceneChips />
+            </LimitWarningRow>
+            <ShortcutRow layout={layout} />
           </View>
-          <View style={[styles.footer, layout.isCompact && styles.compactFooter]}>
+          <View style={layout.isOverflowing && styles.reversedFooter}>
             <NoticeRow />
             <View style={styles.miniPlayer}>
               <MiniPlayer />
@@ -58,29 +62,32 @@ function OneColumnHome({ layout, isInStandby }: ArrangementProps): ReactElement 
   );
 }
 
-/** A phone in landscape has no height for a header above both columns. */
-function TwoColumnHome({ layout, isInStandby }: ArrangementProps): ReactElement {
-  const columnStyle = [styles.column, { gap: layout.rowGap }];
+function VolumeColumn({ layout, isInStandby }: ArrangementProps): ReactElement {
   return (
-    <Screen
-      maxWidth={layout.maxWidth}
-      header={!layout.isCompact && <HomeHeader />}
-      contentStyle={[styles.content, !layout.isCompact && styles.centeredContent]}
-    >
+    <View style={[styles.column, { gap: layout.rowGap }]}>
+      {isInStandby ? <StandbyPanel layout={layout} /> : <VolumePanel layout={layout} />}
+      <LimitWarningRow>
+        <NoticeRow />
+      </LimitWarningRow>
+    </View>
+  );
+}
+
+/** A phone in landscape has no height for a header above both columns. */
+function LandscapeHome({ layout, isInStandby }: ArrangementProps): ReactElement {
+  return (
+    <Screen maxWidth={MAX_TWO_COLUMN_WIDTH} contentStyle={styles.content}>
       <View style={styles.columns}>
-        <View style={columnStyle}>
-          {isInStandby ? <StandbyPanel layout={layout} /> : <VolumePanel layout={layout} />}
-          <NoticeRow />
-        </View>
-        <View style={columnStyle}>
-          {layout.isCompact && <HomeHeader />}
+        <VolumeColumn layout={layout} isInStandby={isInStandby} />
+        <View style={[styles.column, styles.landscapeColumn]}>
+          <HomeHeader />
           {isInStandby ? (
             <SceneGrid />
           ) : (
             <>
               <SourceRow />
-              <SceneRow />
-              <ShortcutRow />
+              <SceneChips />
+              <ShortcutRow layout={layout} />
               <MiniPlayer />
             </>
           )}
@@ -89,6 +96,28 @@ function TwoColumnHome({ layout, isInStandby }: ArrangementProps): ReactElement 
     </Screen>
   );
 }
+
+function TabletHome({ layout, isInStandby }: ArrangementProps): ReactElement {
+  return (
+    <Screen
+      maxWidth={MAX_TWO_COLUMN_WIDTH}
+      contentStyle={[styles.tabletContent, { paddingTop: layout.topOffset }]}
+    >
+      <HomeHeader />
+      <View style={styles.columns}>
+        <VolumeColumn layout={layout} isInStandby={isInStandby} />
+        <View style={[styles.column, styles.tabletColumn]}>
+          {!isInStandby && <SourceRow />}
+          {!isInStandby && <ShortcutRow layout={layout} />}
+          <SceneGrid />
+          <MiniPlayer />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const ARRANGEMENTS = { portrait: PortraitHome, landscape: LandscapeHome, tablet: TabletHome };
 
 export function HomeScreen(): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -99,17 +128,19 @@ export function HomeScreen(): ReactElement {
     height: height - Math.max(insets.top, spacing.sm) - insets.bottom - sizes.tabBar,
     hasMiniPlayer: useReceiver((receiver) => receiver.capabilities.hasHeos),
   });
-  const Arrangement = layout.columnCount === 1 ? OneColumnHome : TwoColumnHome;
+  const Arrangement = ARRANGEMENTS[layout.arrangement];
   return <Arrangement layout={layout} isInStandby={isInStandby} />;
 }
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingBottom: 0 },
-  centeredContent: { justifyContent: 'center' },
   standby: { paddingBottom: spacing.xl },
-  footer: { flexGrow: 1 },
-  compactFooter: { flexDirection: 'column-reverse', justifyContent: 'flex-end' },
+  // The row of notices is usually empty, so it is the one that scrolls out of view.
+  reversedFooter: { flexDirection: 'column-reverse', paddingTop: spacing.xxs },
   miniPlayer: { marginHorizontal: -spacing.sm, paddingBottom: spacing.sm },
   columns: { flexDirection: 'row', gap: COLUMN_GAP },
   column: { flex: 1 },
+  landscapeColumn: { gap: spacing.gap, paddingBottom: spacing.sm },
+  tabletContent: { gap: spacing.xxxl },
+  tabletColumn: { gap: spacing.lg },
 });

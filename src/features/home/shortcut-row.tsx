@@ -21,7 +21,7 @@ import { useIsConnected } from '../runtime/use-client-state';
 import { useExecuteAction } from '../runtime/use-execute-action';
 import { useIsNightModeActive, useReceiver } from '../runtime/use-stored';
 import { useSleepCountdownText } from '../sleep/use-sleep-countdown';
-import { SHORTCUT_HEIGHT } from './home-layout';
+import type { HomeLayout } from './home-layout';
 
 /** Four captions share the width of a narrow phone. */
 const MAX_FONT_SCALE = 1.6;
@@ -130,10 +130,10 @@ function hasSoundSettings(capabilities: Capabilities): boolean {
   return hasAudyssey || hasDirac || hasChannelTrims || settingIds.length > 0;
 }
 
-export function ShortcutRow(): ReactElement {
+export function ShortcutRow({ layout }: { layout: HomeLayout }): ReactElement {
   const capabilities = useReceiver((receiver) => receiver.capabilities);
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { minHeight: layout.buttonSize }]}>
       {hasSoundSettings(capabilities) && (
         <RouteShortcut
           icon={SlidersHorizontal}
@@ -155,9 +155,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
   shortcut: {
     width: '25%',
-    minHeight: SHORTCUT_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs + spacing.xxs,
+    gap: spacing.xs,
   },
 });

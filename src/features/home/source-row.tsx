@@ -2,7 +2,7 @@ import { type Href, router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../../components/banner';
 import { PressableCard } from '../../components/card';
@@ -10,6 +10,7 @@ import { Grid } from '../../components/grid';
 import { Icon } from '../../components/icon';
 import { getInputIcon } from '../../components/input-icons';
 import { Text } from '../../components/text';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { getInputName } from '../../domain/inputs';
 import type { ReceiverState } from '../../domain/receiver-state';
 import { formatSoundMode } from '../../domain/sound-modes';
@@ -20,8 +21,6 @@ import { useInputs, useReceiver } from '../runtime/use-stored';
 import { ReplaceableRow } from './replaceable-row';
 
 const UNKNOWN_VALUE = 'Choose';
-/** Narrower tiles give the icon's width to the value. */
-const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 /** A longer value gets a smaller font and a second line, which still fit `sizes.tile`. */
 const MAX_SINGLE_LINE_LENGTH = 13;
 
@@ -34,7 +33,7 @@ interface SourceTileProps {
 
 function SourceTile({ icon, caption, value, href }: SourceTileProps): ReactElement {
   const isConnected = useIsConnected();
-  const hasIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
+  const hasIcon = !useIsNarrowWindow();
   const isLong = value.length > MAX_SINGLE_LINE_LENGTH;
   return (
     <PressableCard

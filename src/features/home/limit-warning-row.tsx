@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LabeledAction } from '../../components/button';
@@ -13,7 +13,6 @@ import { useDisplayedState } from '../runtime/use-client-state';
 import { useExecuteAction } from '../runtime/use-execute-action';
 import { useReceiver, useVolumeLimit } from '../runtime/use-stored';
 import { useIsVolumeAdjustable } from '../runtime/use-zone-volume';
-import { SceneChips } from '../scenes/scene-chips';
 import { ReplaceableRow } from './replaceable-row';
 
 /** Longer than the app's own correction after Night Mode starts, which needs no warning. */
@@ -72,18 +71,15 @@ function LimitWarning(): ReactElement {
   );
 }
 
-/**
- * The scene chips, or the warning that another controller set the volume above the limit. Scenes
- * have their own tab, whereas the tiles are the only way to the inputs and sound modes.
- */
-export function SceneRow(): ReactElement {
+/** Replaces `children` with a warning while another controller keeps the volume above the limit. */
+export function LimitWarningRow({ children }: { children: ReactNode }): ReactElement {
   const isWarningShown = useHasStayedAboveLimit();
   return (
     <ReplaceableRow
       minHeight={sizes.minTarget}
       replacement={isWarningShown ? <LimitWarning /> : null}
     >
-      <SceneChips />
+      {children}
     </ReplaceableRow>
   );
 }
