@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import RadioReceiver from 'lucide-react-native/icons/radio-receiver';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '../../components/list-row';
 import { ListSection } from '../../components/list-section';
+import { AddReceiverRow } from './add-receiver-row';
 import { useReceiverSummaries } from './use-receiver-summaries';
 
 export function ReceiverListSection(): ReactElement {
@@ -21,12 +21,7 @@ export function ReceiverListSection(): ReactElement {
           onPress={() => router.navigate(`/receivers/${encodeURIComponent(id)}`)}
         />
       ))}
-      <ListRow
-        icon={Plus}
-        title="Add receiver"
-        tone="accent"
-        onPress={() => router.navigate('/setup')}
-      />
+      <AddReceiverRow onPress={() => router.navigate('/setup')} />
     </ListSection>
   );
 }

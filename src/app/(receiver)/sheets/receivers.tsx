@@ -1,0 +1,1 @@
+export { ReceiverSwitcherSheet as default } from '../../../features/receivers/receiver-switcher-sheet';

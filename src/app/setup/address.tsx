@@ -1,0 +1,1 @@
+export { ManualAddressScreen as default } from '../../features/setup/manual-address-screen';

@@ -1,0 +1,1 @@
+export { ConnectionTestScreen as default } from '../../features/setup/connection-test-screen';
