@@ -1,4 +1,5 @@
 import type { DeviceDescription } from '../domain/device-description';
+import { findCategory } from '../domain/profiles/model-name';
 import { findProfile, getProfile, type Profile } from '../domain/profiles/profile';
 import type { Capabilities, Receiver } from '../domain/receiver';
 import { SETTING_IDS } from '../domain/receiver-settings';
@@ -37,8 +38,20 @@ function setVolumeScale(receiver: Receiver, hasDbScale: boolean, maxRaw: number 
   return mergeCapabilities({ ...receiver, ...ceilings }, { hasDbScale, volumeMaxRaw });
 }
 
-function getFallbackSoundModes({ modelCode }: Receiver): string[] {
-  return modelCode?.startsWith('DRA') ? STEREO_SOUND_MODE_COMMANDS : COMMON_SOUND_MODE_COMMANDS;
+function isStereoReceiver({ modelCode }: Receiver): boolean {
+  return findCategory(modelCode ?? '') === 'stereoReceiver';
+}
+
+function getFallbackSoundModes(receiver: Receiver): string[] {
+  return isStereoReceiver(receiver) ? STEREO_SOUND_MODE_COMMANDS : COMMON_SOUND_MODE_COMMANDS;
+}
+
+/** The scale of a category is final: no later reply changes it. */
+function applyCategory(receiver: Receiver, hasDbScale: boolean, maxRaw: number | null): Receiver {
+  return mergeCapabilities(
+    setVolumeScale({ ...receiver, isScaleDescribed: true }, hasDbScale, maxRaw),
+    { hasMainZonePower: hasDbScale, ...(hasDbScale ? {} : { soundModeCommands: [] }) },
+  );
 }
 
 function applyProfile(receiver: Receiver, profile: Profile): Receiver {
@@ -107,14 +120,7 @@ export function applyDescription(receiver: Receiver, description: DeviceDescript
     },
   );
   if (category !== null) {
-    const hasDbScale = category !== 'cdReceiver';
-    result = setVolumeScale(
-      { ...result, isScaleDescribed: true },
-      hasDbScale,
-      description.volumeMaxRaw,
-    );
-    result = mergeCapabilities(result, { hasMainZonePower: hasDbScale });
-    if (!hasDbScale) result = mergeCapabilities(result, { soundModeCommands: [] });
+    result = applyCategory(result, category !== 'cdReceiver', description.volumeMaxRaw);
   }
   if (modelCode !== null) result = applyModel(result, modelCode, zoneCount);
   return result.profileId === null ? result : applyDescribedSoundFeatures(result, description);
@@ -123,8 +129,12 @@ export function applyDescription(receiver: Receiver, description: DeviceDescript
 /** `VIALL` spells the model without its hyphen, so the profile's spelling is preferred. */
 function applyReportedModel(receiver: Receiver, reportedName: string | null): Receiver {
   if (receiver.modelCode !== null || reportedName === null) return receiver;
-  const modelCode = reportedName.replace(/^(AVR|AVC|DRA|RCD)(?!-)/, '$1-');
-  return applyModel(receiver, modelCode, null);
+  const modelCode = reportedName.replace(/^(AVR|AVC|DRA|RCD)(?!-)/, '$1-').replace(/^MCR/, 'M-CR');
+  const namedReceiver = applyModel(receiver, modelCode, null);
+  // The name outranks a reply to `ZM?`, which some CD receivers give.
+  return findCategory(modelCode) === 'cdReceiver' && !receiver.isScaleDescribed
+    ? applyCategory(namedReceiver, false, null)
+    : namedReceiver;
 }
 
 /** Adds what the replies of the current connection show. */
@@ -141,7 +151,8 @@ export function applyReports(
 
   const { capabilities } = result;
   const { hasDbScale, soundModeCommands } = capabilities;
-  const hasUnlistedModes = hasDbScale && soundModeCommands.length === 0 && isReported('soundMode');
+  // The model can be reported after the sound mode, so an unlisted model's modes are chosen again.
+  const hasUnlistedModes = hasDbScale && result.profileId === null && isReported('soundMode');
   const reportedZoneCount = isReported('zone3.power') ? 3 : isReported('zone2.power') ? 2 : 1;
   const receiverLimits = mapZones((zone) =>
     isReported(`${zone}.receiverLimit`)

@@ -44,6 +44,16 @@ test('finds the port of a unit without Deviceinfo.xml through its status page', 
   expect(await settlePromise(result)).toMatchObject({ httpPort: 80, modelCode: null });
 });
 
+test.each([
+  { fields: { SurrMode: { value: 'STEREO' } }, expected: 'avReceiver' },
+  { fields: { SurrMode: { value: '' } }, expected: null },
+  { fields: {}, expected: null },
+])('a status page with $fields gives the category $expected', async ({ fields, expected }) => {
+  const page = formatXml({ item: { Power: { value: 'OFF' }, ...fields } });
+  const { result } = startFetch({ '80/goform/formMainZone_MainZoneXmlStatus.xml': page });
+  expect(await settlePromise(result)).toMatchObject({ category: expected });
+});
+
 test('resolves with null for another web server', async () => {
   const { result } = startFetch({}, { defaultReply: '<html></html>' });
   expect(await settlePromise(result)).toBeNull();

@@ -59,8 +59,14 @@ async function fetchFallbackDescription(
       fetchDocument(network, { ...options, ...location }, parseUpnpDescription),
     ),
   );
-  if (description?.hasHeos || (await pendingStatus) === null) return description;
-  return { ...(description ?? createEmptyDescription()), httpPort: PRE_HEOS_GOFORM_PORT };
+  const status = description?.hasHeos ? null : await pendingStatus;
+  if (status === null) return description;
+  // The page names no model, but a CD receiver's page has no sound mode.
+  const category = status.surroundText ? 'avReceiver' : null;
+  return {
+    ...(description ?? { ...createEmptyDescription(), category }),
+    httpPort: PRE_HEOS_GOFORM_PORT,
+  };
 }
 
 /** Resolves with null when `host` describes no receiver within `timeoutMs`. Never rejects. */
