@@ -9,6 +9,7 @@ import { Icon } from '../../components/icon';
 import type { NowPlayingMedia } from '../../domain/now-playing';
 import { durationsMs, radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { isLiveRadio } from './media-description';
 import type { ArtSource } from './use-art-source';
 
 /** Smaller art has no room for the placeholder's rings. */
@@ -25,7 +26,7 @@ interface AlbumArtProps {
 export function AlbumArt({ media, art, size }: AlbumArtProps): ReactElement {
   const { colors } = useTheme();
   const isLarge = size >= MIN_LARGE_SIZE;
-  const icon = media.supportedCommands.includes('pause') ? Music : RadioTower;
+  const icon = isLiveRadio(media) ? RadioTower : Music;
   const frameStyle = {
     width: size,
     height: size,
@@ -43,7 +44,7 @@ export function AlbumArt({ media, art, size }: AlbumArtProps): ReactElement {
       {art.source !== null && (
         <Image
           key={art.attemptKey}
-          testID="album-art"
+          testID={isLarge ? 'album-art' : 'album-thumbnail'}
           accessibilityLabel=""
           source={art.source}
           transition={durationsMs.normal}

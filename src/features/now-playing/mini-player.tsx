@@ -9,7 +9,7 @@ import { getZoneName } from '../../domain/zone-names';
 import { sizes, spacing } from '../../theme/metrics';
 import { useReceiver } from '../runtime/use-stored';
 import { AlbumArt } from './album-art';
-import { getMediaText } from './media-text';
+import { getMediaText } from './media-description';
 import { PlaybackButton, PlayPauseButton } from './playback-buttons';
 import { useArtSource } from './use-art-source';
 import { type Playback, usePlayback } from './use-playback';

@@ -11,6 +11,7 @@ import type { NowPlayingMedia, PlaybackCommand } from '../../domain/now-playing'
 import { useSession } from '../runtime/runtime-context';
 import { useExecuteAction } from '../runtime/use-execute-action';
 import { useSelectedState } from '../runtime/use-observable';
+import { isLiveRadio } from './media-description';
 
 const BUTTONS: Record<PlaybackCommand, { icon: LucideIcon; label: string }> = {
   play: { icon: Play, label: 'Play' },
@@ -50,6 +51,6 @@ export function PlaybackButton({
 /** Offers Stop where the source cannot pause. */
 export function PlayPauseButton(props: ButtonProps): ReactElement {
   const isPlaying = useSelectedState(useSession().heos, (state) => state.playState === 'play');
-  const haltCommand = props.media.supportedCommands.includes('pause') ? 'pause' : 'stop';
+  const haltCommand = isLiveRadio(props.media) ? 'stop' : 'pause';
   return <PlaybackButton {...props} command={isPlaying ? haltCommand : 'play'} />;
 }

@@ -6,6 +6,11 @@ interface MediaText {
   details: string[];
 }
 
+/** A live station can be stopped but not paused. */
+export function isLiveRadio({ supportedCommands }: NowPlayingMedia): boolean {
+  return supportedCommands.includes('stop') && !supportedCommands.includes('pause');
+}
+
 /** Any field can be null, so the first one present is the title, else `inputName` is. */
 export function getMediaText(media: NowPlayingMedia, inputName: string): MediaText {
   const fields = [media.title ?? media.station, media.artist, media.station, media.album];

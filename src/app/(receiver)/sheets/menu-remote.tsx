@@ -1,0 +1,1 @@
+export { MenuRemoteSheet as default } from '../../../features/menu-remote/menu-remote-sheet';

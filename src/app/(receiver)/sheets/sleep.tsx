@@ -1,0 +1,1 @@
+export { SleepSheet as default } from '../../../features/sleep/sleep-sheet';
