@@ -11,6 +11,7 @@ interface BackgroundQueriesOptions {
   queue: CommandQueue;
   getReceiver: () => Receiver;
   isOverHttp: () => boolean;
+  isReported: (key: StateKey) => boolean;
   /** Whether no command awaits confirmation, so that a reply cannot be mistaken for one. */
   isIdle: () => boolean;
   writeUnloggedLine: (line: string) => void;
@@ -22,7 +23,7 @@ interface BackgroundQueriesOptions {
  */
 export class BackgroundQueries {
   private resyncDueAt = Date.now() + RESYNC_INTERVAL_MS;
-  private isPingUnanswered = false;
+  private expectedPingReply: ControlMessage['kind'] | null = null;
   private lastResyncWriteAt = -Infinity;
   private lastLoggedWriteAt = -Infinity;
 
@@ -31,7 +32,13 @@ export class BackgroundQueries {
   /** An overdue ping must not wait behind commands that get no reply. */
   enqueuePing(isOverdue: boolean): void {
     const priority = isOverdue ? PRIORITY.powerOrVolume : PRIORITY.query;
-    this.enqueueQuery(getQuery('unitPower'), priority, () => (this.isPingUnanswered = true));
+    // A unit that has no power command would otherwise count as silent.
+    const { isReported } = this.options;
+    const isVolumePing =
+      !isReported('unitPower') && !isReported('main.power') && isReported('main.volume');
+    this.enqueueQuery(getQuery(isVolumePing ? 'main.volume' : 'unitPower'), priority, () => {
+      this.expectedPingReply = isVolumePing ? 'volume' : 'unitPower';
+    });
     if (isOverdue) this.requestResync();
     else if (Date.now() >= this.resyncDueAt) this.enqueueResync();
   }
@@ -51,8 +58,8 @@ export class BackgroundQueries {
 
   /** Whether `message`, received at `nowMs`, answers a background query. Call it once per line. */
   claimReply(message: ControlMessage, nowMs: number): boolean {
-    if (message.kind === 'unitPower' && this.isPingUnanswered) {
-      this.isPingUnanswered = false;
+    if (message.kind === this.expectedPingReply) {
+      this.expectedPingReply = null;
       return true;
     }
     const isResyncing = nowMs - this.lastResyncWriteAt < REPLY_WINDOW_MS;

@@ -73,6 +73,7 @@ export class ReceiverClient implements Observable<ClientState> {
     this.prober = new Prober({ ...sharedOptions, onStageChange: () => this.publishState() });
     this.backgroundQueries = new BackgroundQueries({
       ...sharedOptions,
+      isReported: (key) => this.isReported(key),
       isIdle: () => this.changeTracker.isIdle() && this.powerOnDelay.phase === 'ended',
       writeUnloggedLine: (line) => this.supervisor.connection?.writeLine(line),
     });

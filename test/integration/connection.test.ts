@@ -1,3 +1,4 @@
+import { MODELS } from '../../src/demo/models';
 import { SimulatedReceiver } from '../../src/demo/simulated-receiver';
 import { CONTROL_PORT } from '../../src/domain/network';
 import { getReceiver } from '../../src/storage/receivers';
@@ -60,6 +61,17 @@ describe('a silent receiver', () => {
     await jest.advanceTimersByTimeAsync(10_000);
     expect([result.isSuccess, listCommands()]).toEqual([false, []]);
   });
+});
+
+test('stays connected to a unit that answers no power query', async () => {
+  const { simulator, client } = await createContext({ model: MODELS.mCr610 });
+  simulator.setFaults({ ignoredCommandPrefixes: ['PW'] });
+  simulator.closeConnections();
+  await jest.advanceTimersByTimeAsync(500);
+  const statuses = new Set<string>();
+  client.subscribe(() => statuses.add(client.getState().connection.status));
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect([...statuses]).toEqual(['connected']);
 });
 
 test('stays connected while an input change stalls the receiver', async () => {
