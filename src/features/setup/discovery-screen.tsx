@@ -12,7 +12,6 @@ import { CompactHeader } from '../../components/screen-header';
 import { StatusView } from '../../components/status-view';
 import { Text } from '../../components/text';
 import { useAnnouncement } from '../../components/use-announcement';
-import { spacing } from '../../theme/metrics';
 import type { NetworkProblem } from '../connection/use-network-problem';
 import { useRuntime, useServices } from '../runtime/runtime-context';
 import { useObservable } from '../runtime/use-observable';
@@ -86,7 +85,20 @@ export function DiscoveryScreen(): ReactElement {
   useFocusEffect(search.startSearch);
   useAnnouncement(status === 'found' ? appearance.message : appearance.title);
   return (
-    <Screen header={<DiscoveryHeader />}>
+    <Screen
+      header={<DiscoveryHeader />}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            label="Enter IP address"
+            onPress={() => router.navigate('/setup/address')}
+          />
+          <DemoButton />
+        </>
+      }
+      contentStyle={styles.content}
+    >
       <StatusView {...appearance}>
         {status === 'nothingFound' && <HintList cause={status} />}
         {receivers.length > 0 && (
@@ -97,7 +109,7 @@ export function DiscoveryScreen(): ReactElement {
           </ListSection>
         )}
       </StatusView>
-      <View style={styles.actions}>
+      <View style={styles.nextStep}>
         {status === 'permissionDenied' && (
           <Button label="Open Settings" onPress={() => void services.openSystemSettings()} />
         )}
@@ -108,12 +120,6 @@ export function DiscoveryScreen(): ReactElement {
             onPress={search.restartSearch}
           />
         )}
-        <Button
-          variant="secondary"
-          label="Enter IP address"
-          onPress={() => router.navigate('/setup/address')}
-        />
-        <DemoButton />
       </View>
     </Screen>
   );
@@ -121,6 +127,6 @@ export function DiscoveryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   backupLink: { alignSelf: 'flex-end', justifyContent: 'center' },
-  // The buttons scroll: as a footer they would cover the list at large text sizes.
-  actions: { marginTop: 'auto', marginBottom: -spacing.md, gap: spacing.gap },
+  content: { paddingBottom: 0 },
+  nextStep: { marginTop: 'auto' },
 });
