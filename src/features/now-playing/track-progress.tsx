@@ -10,7 +10,7 @@ import { useSession } from '../runtime/runtime-context';
 import { useSubscribedValue } from '../runtime/use-observable';
 
 const TICK_INTERVAL_MS = 500;
-const UNKNOWN_TIME_TEXT = '–:––';
+const UNKNOWN_TIME_TEXT = '-:--';
 
 interface TrackTimes {
   positionSeconds: number;

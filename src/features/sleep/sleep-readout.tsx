@@ -26,7 +26,7 @@ const OFF_TEXT: ReadoutText = {
   caption: 'Choose when the receiver turns off',
 };
 const UNKNOWN_TEXT: ReadoutText = {
-  valueText: '–:––',
+  valueText: '–',
   spokenValue: 'Unknown',
   caption: 'Waiting for the receiver',
 };
