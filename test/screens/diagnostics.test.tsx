@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { MODELS } from '../../src/demo/models';
@@ -9,6 +10,15 @@ async function waitForReport() {
 
 async function openReport(simulator = {}) {
   const app = await renderConnectedApp({ initialUrl: '/diagnostics', simulator });
+  await waitForReport();
+  return app;
+}
+
+async function openReportAfterFault(applyFault) {
+  const app = await renderConnectedApp({ initialUrl: '/settings' });
+  act(() => applyFault(app.simulator));
+  await advanceTime(2_000);
+  act(() => router.push('/diagnostics'));
   await waitForReport();
   return app;
 }
@@ -64,6 +74,13 @@ test('keeps the report while sharing puts the app in the background', async () =
   expect(screen.getByText('In this report')).toBeOnTheScreen();
 });
 
+test('keeps a complete report when the receiver becomes unreachable', async () => {
+  const { simulator } = await openReport();
+  act(() => simulator.setPluggedIn(false));
+  await advanceTime(2_000);
+  expect(screen.getByText('ZMON')).toBeOnTheScreen();
+});
+
 test('in standby, turns the receiver on and asks again', async () => {
   const { standIns } = await openReport({ initialState: { zones: { main: { power: false } } } });
   await pressButton('Turn on');
@@ -76,9 +93,7 @@ test('in standby, turns the receiver on and asks again', async () => {
 });
 
 test('while the receiver is unreachable, says what is missing and shares the rest', async () => {
-  const { simulator, standIns } = await openReport();
-  act(() => simulator.setPluggedIn(false));
-  await waitForReport();
+  const { standIns } = await openReportAfterFault((simulator) => simulator.setPluggedIn(false));
   await pressButton('Share report');
   expect(screen.getByText(/answers and description are missing/)).toBeOnTheScreen();
   expect(JSON.parse(standIns.sharedFiles[0].text).errors).toMatchObject([
@@ -87,10 +102,10 @@ test('while the receiver is unreachable, says what is missing and shares the res
 });
 
 test('while another app has the receiver, says what is missing and shows the description', async () => {
-  const { simulator } = await openReport();
-  simulator.setFaults({ isControlPortRefused: true });
-  act(() => simulator.closeConnections());
-  await waitForReport();
+  await openReportAfterFault((simulator) => {
+    simulator.setFaults({ isControlPortRefused: true });
+    simulator.closeConnections();
+  });
   expect(screen.getByText(/Close the other app/)).toBeOnTheScreen();
   expect(screen.getByText('AV receiver')).toBeOnTheScreen();
 });

@@ -2,14 +2,14 @@ import { MODELS } from '../../../src/demo/models';
 import type { PreviewDriver } from '../../browser/preview-driver';
 import type { Scenario } from '../scenario';
 
-async function openReport(driver: PreviewDriver): Promise<void> {
+async function openReport(driver: PreviewDriver, expectedText: string | RegExp): Promise<void> {
   await driver.openRoute('/diagnostics');
-  await driver.waitForText('In this report');
+  await driver.waitForText(expectedText);
 }
 
 async function openConnectedReport(driver: PreviewDriver): Promise<void> {
   await driver.openHome();
-  await openReport(driver);
+  await openReport(driver, 'In this report');
 }
 
 async function scrollToText({ page }: PreviewDriver, text: string): Promise<void> {
@@ -36,8 +36,7 @@ export const SCENARIOS: Scenario[] = [
       await driver.page.evaluate(() =>
         setInterval(() => preview.standIns.livingRoom.sendRawText('MVMAX 98\r'), 100),
       );
-      await driver.openRoute('/diagnostics');
-      await driver.waitForText('Asking your receiver…');
+      await openReport(driver, 'Asking your receiver…');
     },
   },
   {
@@ -76,7 +75,7 @@ export const SCENARIOS: Scenario[] = [
         livingRoom.setPluggedIn(false);
         services.fileSharing.shareFile = () => Promise.reject(new Error('Disk is full'));
       });
-      await openReport(driver);
+      await openReport(driver, /description are missing/);
       await driver.pressButton('Share report');
       await driver.waitForText(/couldn’t be shared/);
     },

@@ -10,6 +10,13 @@ import type { ClientState } from '../../receiver/client-state';
 import { useRuntime, useServices, useSession } from '../runtime/runtime-context';
 import { useClientState } from '../runtime/use-client-state';
 
+const COMPLETENESS: Record<ReceiverCondition, number> = {
+  unreachable: 0,
+  http: 1,
+  standby: 2,
+  on: 3,
+};
+
 interface ReportState {
   /** Null while the receiver is being asked. */
   report: DiagnosticReport | null;
@@ -24,7 +31,12 @@ function getSettledCondition(state: ClientState): ReceiverCondition | null {
   return isUnsettled ? null : getReceiverCondition(state);
 }
 
-/** Creates a report, and a new one whenever the receiver's condition no longer matches it. */
+function isOutdated(report: DiagnosticReport | null, condition: ReceiverCondition | null): boolean {
+  if (condition === null) return false;
+  return report === null || COMPLETENESS[condition] > COMPLETENESS[report.condition];
+}
+
+/** Creates a report, and a new one whenever the receiver's condition allows a fuller one. */
 export function useDiagnosticReport(): ReportState {
   const runtime = useRuntime();
   const services = useServices();
@@ -32,9 +44,8 @@ export function useDiagnosticReport(): ReportState {
   const condition = useClientState(getSettledCondition);
   const [report, setReport] = useState<DiagnosticReport | null>(null);
   const [progress, setProgress] = useState(0);
-  const isOutdated = condition !== null && condition !== report?.condition;
   useEffect(() => {
-    if (condition === null || condition === report?.condition) return;
+    if (!isOutdated(report, condition)) return;
     const abortController = new AbortController();
     const { signal } = abortController;
     const options = { signal, onProgress: setProgress };
@@ -45,5 +56,5 @@ export function useDiagnosticReport(): ReportState {
     });
     return () => abortController.abort();
   }, [condition, report, runtime, services, session]);
-  return { report: isOutdated ? null : report, progress };
+  return { report: isOutdated(report, condition) ? null : report, progress };
 }
