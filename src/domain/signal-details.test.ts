@@ -62,6 +62,7 @@ test.each([
     'FLAC 2.0 in · 5.1 out · 44.1 kHz',
   ],
   [{ hasAudioSignal: false, audioFormat: 'PCM' }, 'No sound is coming in'],
+  [{ channelFormat: '3/2/.1' }, '5.1 channels in · 5.1 out'],
   [{}, null],
 ])('summarizes %j as %s', (fields, expected) => {
   expect(summarizeSignal({ ...createReceiverState().signal, ...fields }, SURROUND)).toBe(expected);

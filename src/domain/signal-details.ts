@@ -79,12 +79,11 @@ export function formatIncomingAudio(
   audioFormat: string | null,
   inputChannels: string[] | null,
 ): string | null {
-  const isObjectBased = isAtmosFormat(audioFormat) || /DTS:X/i.test(audioFormat ?? '');
-  const parts = [
-    audioFormat !== null && formatSoundMode(audioFormat),
-    inputChannels !== null && !isObjectBased && formatChannelLayout(inputChannels),
-  ].filter(Boolean);
-  return parts.length > 0 ? parts.join(' ') : null;
+  const layout = inputChannels === null ? null : formatChannelLayout(inputChannels);
+  if (audioFormat === null) return layout === null ? null : `${layout} channels`;
+  const isObjectBased = isAtmosFormat(audioFormat) || /DTS:X/i.test(audioFormat);
+  const formatName = formatSoundMode(audioFormat);
+  return layout === null || isObjectBased ? formatName : `${formatName} ${layout}`;
 }
 
 export function formatSampleRate(sampleRateKhz: number): string {

@@ -134,6 +134,6 @@ test('cannot send over HTTP', async () => {
   simulator.setFaults({ isControlPortRefused: true });
   act(() => simulator.closeConnections());
   await advanceTime(3_000);
-  expect(screen.getByText('Close it to send commands.')).toBeOnTheScreen();
+  expect(screen.getByText('Commands can’t be sent')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });

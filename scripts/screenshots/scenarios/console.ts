@@ -57,7 +57,7 @@ export const SCENARIOS: Scenario[] = [
         preview.standIns.livingRoom.setFaults({ isControlPortRefused: true });
         preview.standIns.livingRoom.closeConnections();
       });
-      await driver.waitForText('Close it to send commands.');
+      await driver.waitForText('Commands can’t be sent');
     },
   },
 ];

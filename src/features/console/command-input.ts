@@ -8,8 +8,9 @@ const MAX_SUGGESTION_COUNT = 12;
 /** The commands whose parameter is a name, which keeps its case. */
 const NAMING_COMMAND_PATTERN = /^(SSFUN\S+|SSQSNZMA\S+|NSFRN) /i;
 
-/** It has no command that sets a volume, since the Console applies no limit. */
+/** The most common queries come first. None sets a volume, since the Console applies no limit. */
 const KNOWN_COMMANDS = [
+  ...['PW?', 'MV?', 'MU?', 'SI?', 'MS?'],
   ...STATE_KEYS.map(getQuery),
   ...['ZMON', 'ZMOFF', 'MUON', 'MUOFF', 'Z2ON', 'Z2OFF', 'SLPOFF'],
   ...COMMON_SOUND_MODE_COMMANDS.map((command) => `MS${command}`),
@@ -40,7 +41,7 @@ function removeSpaces(text: string): string {
   return text.replace(/ /g, '');
 }
 
-/** Spaces are ignored when matching, because their place differs from command to command. */
+/** Spaces are ignored when matching, because their position differs from command to command. */
 export function listSuggestions(text: string, history: string[], inputCodes: string[]): string[] {
   const command = normalizeCommand(text);
   const prefix = removeSpaces(command);

@@ -73,8 +73,8 @@ export function ConsoleScreen(): ReactElement {
         <Banner
           tone="warning"
           icon={MonitorSmartphone}
-          title="Another app is controlling the receiver."
-          message="Close it to send commands."
+          title="Commands can’t be sent"
+          message="Another app is controlling the receiver."
         />
       )}
       <LogList isFollowing={isFollowing} onFollowingChange={setIsFollowing} />

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '../../components/text';
-import type { ColorName } from '../../theme/colors';
-import { radii, sizes } from '../../theme/metrics';
+import { applyOpacity, type ColorName } from '../../theme/colors';
+import { opacities, radii, sizes } from '../../theme/metrics';
 import { type Theme, useStyles } from '../../theme/theme';
 
 const LABEL_COLORS = {
@@ -50,5 +50,9 @@ const createStyles = ({ colors }: Theme) =>
     },
     active: { backgroundColor: colors.accent, borderColor: colors.accent },
     height: { backgroundColor: colors.accentSurface, borderColor: colors.accentText },
-    inactive: { backgroundColor: colors.surface, borderColor: colors.track, borderStyle: 'dashed' },
+    inactive: {
+      backgroundColor: colors.surface,
+      borderColor: applyOpacity(colors.textSecondary, opacities.disabled),
+      borderStyle: 'dashed',
+    },
   });

@@ -50,7 +50,9 @@ function CheckRow({ check: { id, value }, diagnosis }: CheckRowProps): ReactElem
         icon={TriangleAlert}
         tone="accent"
         isTitleStrong
-        {...{ title, value, spokenLabel }}
+        title={title}
+        value={value}
+        spokenLabel={spokenLabel}
       />
     );
   }

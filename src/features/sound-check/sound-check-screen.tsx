@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
@@ -13,6 +14,7 @@ import {
   diagnoseSound,
   type SoundQuestion,
 } from '../../domain/sound-check/diagnose-sound';
+import { spacing } from '../../theme/metrics';
 import { ConnectionBanner, useHasConnectionFailed } from '../connection/connection-banner';
 import { useExecuteAction } from '../runtime/use-execute-action';
 import { useReceiver, useVolumeLimit, useVolumeUnit } from '../runtime/use-stored';
@@ -29,13 +31,14 @@ function PendingStatus(): ReactElement {
   return useHasConnectionFailed() ? (
     <StatusView
       isCompact
+      isCentered
       icon={Stethoscope}
       color="textSecondary"
       title="Nothing can be checked yet"
       message="Make sure that the receiver is plugged in. The check starts as soon as it answers."
     />
   ) : (
-    <StatusView isCompact isPulsing icon={Stethoscope} title="Checking the receiver" />
+    <StatusView isCompact isCentered isPulsing icon={Stethoscope} title="Checking the receiver" />
   );
 }
 
@@ -69,10 +72,11 @@ export function SoundCheckScreen(): ReactElement {
   return (
     <Screen
       header={<CompactHeader title="Sound check" onBack={() => router.back()} />}
+      contentStyle={styles.content}
       footer={
         fix === undefined ? (
           <Button
-            variant="secondary"
+            variant="accent"
             label="Check again"
             isDisabled={diagnosis === null}
             onPress={checkAgain}
@@ -95,3 +99,5 @@ export function SoundCheckScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });
