@@ -1,7 +1,7 @@
 import type { SettingId } from './receiver-settings';
 import type { ReceiverState } from './receiver-state';
 
-type SoundState = Pick<ReceiverState, 'soundMode' | 'settings' | 'diracSlots'>;
+export type SoundState = Pick<ReceiverState, 'soundMode' | 'settings' | 'diracSlots'>;
 
 interface Blocker {
   settingIds: SettingId[];
@@ -9,7 +9,7 @@ interface Blocker {
   reason: string;
 }
 
-const TONE_SETTING_IDS: SettingId[] = ['toneControl', 'bass', 'treble'];
+export const TONE_SETTING_IDS: SettingId[] = ['toneControl', 'bass', 'treble'];
 const AUDYSSEY_FEATURE_IDS: SettingId[] = [
   'dynamicEq',
   'referenceOffset',
@@ -17,22 +17,37 @@ const AUDYSSEY_FEATURE_IDS: SettingId[] = [
   'lfc',
   'lfcAmount',
 ];
+export const AUDYSSEY_SETTING_IDS: SettingId[] = ['multEq', ...AUDYSSEY_FEATURE_IDS];
+
+export function isDirectMode({ soundMode }: SoundState): boolean {
+  return soundMode?.includes('DIRECT') ?? false;
+}
+
+export function isDiracActive({ settings }: SoundState): boolean {
+  return (settings.diracSlot ?? 'OFF') !== 'OFF';
+}
 
 /** The first active entry gives the reason. A blocked setting still answers queries. */
 const BLOCKERS: Blocker[] = [
   {
-    settingIds: ['multEq', ...AUDYSSEY_FEATURE_IDS, ...TONE_SETTING_IDS],
-    isActive: ({ soundMode }) => soundMode?.includes('DIRECT') ?? false,
+    settingIds: [...AUDYSSEY_SETTING_IDS, ...TONE_SETTING_IDS],
+    isActive: isDirectMode,
     reason: 'Leave Direct mode to adjust',
   },
   {
     settingIds: [...AUDYSSEY_FEATURE_IDS, ...TONE_SETTING_IDS],
-    isActive: ({ settings }) => (settings.diracSlot ?? 'OFF') !== 'OFF',
+    isActive: isDiracActive,
     reason: 'Turn off Dirac Live to adjust',
   },
   {
+    settingIds: AUDYSSEY_FEATURE_IDS,
+    isActive: ({ settings }) => settings.multEq === 'OFF',
+    reason: 'Turn on MultEQ to adjust',
+  },
+  {
     settingIds: TONE_SETTING_IDS,
-    isActive: ({ settings }) => settings.dynamicEq === 'ON',
+    // Without MultEQ, Dynamic EQ is inactive, whichever value the receiver still reports.
+    isActive: ({ settings }) => settings.dynamicEq === 'ON' && settings.multEq !== 'OFF',
     reason: 'Turn off Dynamic EQ to adjust',
   },
   {
