@@ -1,0 +1,1 @@
+export { SoundComparisonScreen as default } from '../../features/sound-comparison/sound-comparison-screen';

@@ -1,0 +1,151 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import Check from 'lucide-react-native/icons/check';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/button';
+import { Icon } from '../../components/icon';
+import { PressableBase } from '../../components/pressable-base';
+import { ProgressBar } from '../../components/progress-bar';
+import { Spinner } from '../../components/spinner';
+import { useSelectableStyle } from '../../components/surface';
+import { Text } from '../../components/text';
+import { useAnnouncement } from '../../components/use-announcement';
+import { BLIND_LABELS, type BlindLabel, canVote, ROUND_COUNT } from '../../domain/blind-comparison';
+import { radii, sizes, spacing } from '../../theme/metrics';
+import { useCanCaptureSound } from '../sound/use-sound-status';
+import type { ComparisonControls } from './use-comparison';
+
+const MAX_TILE_HEIGHT = 320;
+
+const TILE_STATUSES = {
+  unheard: { icon: Play, text: 'Listen' },
+  switching: { icon: null, text: 'Switching' },
+  playing: { icon: AudioLines, text: 'Playing' },
+  heard: { icon: Check, text: 'Heard' },
+};
+
+function getTileStatus(
+  controls: ComparisonControls,
+  label: BlindLabel,
+): keyof typeof TILE_STATUSES {
+  if (controls.pendingOperation === label) return 'switching';
+  if (controls.playingLabel === label) return 'playing';
+  return controls.comparison.heardLabels.includes(label) ? 'heard' : 'unheard';
+}
+
+interface RoundProps {
+  controls: ComparisonControls;
+}
+
+function ListenTile({ controls, label }: RoundProps & { label: BlindLabel }): ReactElement {
+  const isAvailable = useCanCaptureSound();
+  const status = getTileStatus(controls, label);
+  const { icon, text } = TILE_STATUSES[status];
+  const isPlaying = status === 'playing';
+  const selectableStyle = useSelectableStyle(isPlaying);
+  const statusColor = isPlaying ? 'accentText' : 'textSecondary';
+  return (
+    <PressableBase
+      label={`${label} ${text}`}
+      isSelected={isPlaying}
+      isBusy={status === 'switching'}
+      isDisabled={!isAvailable || controls.pendingOperation !== null}
+      disabledStyle={status === 'switching' ? null : undefined}
+      onPress={() => {
+        if (!isPlaying) controls.playLabel(label);
+      }}
+      style={[styles.tile, selectableStyle]}
+    >
+      <Text variant="readoutLarge" color={isPlaying ? 'accentText' : 'textPrimary'}>
+        {label}
+      </Text>
+      <View style={styles.tileStatus}>
+        {icon === null ? <Spinner /> : <Icon icon={icon} size={18} color={statusColor} />}
+        <Text variant="label" color={statusColor}>
+          {text}
+        </Text>
+      </View>
+    </PressableBase>
+  );
+}
+
+export function ComparisonRound({ controls }: RoundProps): ReactElement {
+  const { comparison, playingLabel } = controls;
+  const roundText = `Round ${comparison.votes.length + 1} of ${ROUND_COUNT}`;
+  useAnnouncement(roundText);
+  useAnnouncement(playingLabel === null ? undefined : `${playingLabel} is playing`);
+  return (
+    <>
+      <View style={styles.progress}>
+        <Text role="heading" variant="heading" align="center" isTabular>
+          {roundText}
+        </Text>
+        <ProgressBar label="Rounds finished" progress={comparison.votes.length / ROUND_COUNT} />
+      </View>
+      <View style={styles.stage}>
+        <View style={styles.tiles}>
+          {BLIND_LABELS.map((label) => (
+            <ListenTile key={label} controls={controls} label={label} />
+          ))}
+        </View>
+        <Text variant="caption" color="textSecondary" align="center">
+          A and B are shuffled every round. Don’t look at the receiver’s display.
+        </Text>
+      </View>
+    </>
+  );
+}
+
+export function VoteButtons({ controls }: RoundProps): ReactElement {
+  const hasHeardBoth = canVote(controls.comparison);
+  const isDisabled = !hasHeardBoth || controls.pendingOperation !== null;
+  return (
+    <>
+      <Text variant="bodyStrong" align="center">
+        {hasHeardBoth ? 'Which sounds better?' : 'Listen to both, then vote'}
+      </Text>
+      <View style={styles.votes}>
+        {BLIND_LABELS.map((label) => (
+          <Button
+            key={label}
+            label={`${label} is better`}
+            isDisabled={isDisabled}
+            onPress={() => controls.voteForLabel(label)}
+            style={styles.vote}
+          />
+        ))}
+      </View>
+      <Button
+        variant="text"
+        label="I can’t tell"
+        isDisabled={isDisabled}
+        onPress={() => controls.voteForLabel(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.md, paddingTop: spacing.sm },
+  stage: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.sm },
+  tiles: { flexGrow: 1, flexDirection: 'row', gap: spacing.gap, maxHeight: MAX_TILE_HEIGHT },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 2 * sizes.tile,
+    padding: spacing.sm,
+    borderRadius: radii.sheet,
+  },
+  tileStatus: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  votes: { flexDirection: 'row', gap: spacing.gap },
+  vote: { flex: 1 },
+});
