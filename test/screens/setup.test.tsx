@@ -48,7 +48,7 @@ describe('search', () => {
 
   test('offers a backup import on a fresh install', async () => {
     await renderApp();
-    await pressButton('Import a backup');
+    await pressButton('Restore from a backup');
     expect(screen).toHavePathname('/backup');
   });
 

@@ -64,12 +64,12 @@ function DiscoveryHeader(): ReactElement {
   if (hasReceiver) return <CompactHeader title="Add receiver" onBack={leaveSetup} />;
   return (
     <PressableBase
-      label="Import a backup"
+      label="Restore from a backup"
       onPress={() => router.navigate('/backup')}
       style={styles.backupLink}
     >
       <Text variant="label" color="textSecondary">
-        Import a backup
+        Restore from a backup
       </Text>
     </PressableBase>
   );
