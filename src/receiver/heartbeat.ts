@@ -1,3 +1,6 @@
+/** A timer that fires later than this shows that the JavaScript thread was blocked. */
+const MAX_TIMER_LATENESS_MS = 100;
+
 export interface HeartbeatTiming {
   /** Silence before the first ping. */
   idleMs: number;
@@ -59,12 +62,17 @@ export class Heartbeat {
   private scheduleCheck(): void {
     const nextDeadline = Math.min(...Object.values(this.getDeadlines()));
     const delayMs = Math.ceil(nextDeadline - performance.now());
-    this.timer = setTimeout(() => this.checkDeadlines(), delayMs);
+    this.timer = setTimeout(() => this.checkDeadlines(nextDeadline), delayMs);
   }
 
   /** Schedules the next check before it calls a handler, so that the handler can stop it. */
-  private checkDeadlines(): void {
+  private checkDeadlines(scheduledAt: number): void {
     const nowMs = performance.now();
+    const latenessMs = nowMs - scheduledAt;
+    // A blocked thread sends no ping and reads no reply, so that time is not the receiver's silence.
+    if (latenessMs > MAX_TIMER_LATENESS_MS) {
+      this.lastActivityAt = Math.min(nowMs, this.lastActivityAt + latenessMs);
+    }
     const { pingAt, silenceAt, timeoutAt } = this.getDeadlines();
     if (nowMs >= timeoutAt) {
       this.handlers.onTimeout();

@@ -1,5 +1,6 @@
 import type { Action, ActionResult } from '../../domain/action';
-import { ZONE_LABELS, type ZoneId } from '../../domain/zones';
+import { getZoneName } from '../../domain/zone-names';
+import type { ZoneId } from '../../domain/zones';
 import type { Change } from '../../protocol/control/control-message';
 import type { ChangeOutcome, ChangeStatus } from '../../receiver/pending-change';
 import type { ReceiverSession } from '../session/receiver-session';
@@ -30,9 +31,8 @@ export function createFailure(message: string): ActionResult {
 
 export const EXPIRED_MESSAGE = 'That took too long, so it was cancelled. Try again.';
 
-export function getZoneName({ session }: ActionContext, zone: ZoneId): string {
-  const { name, zoneNames } = session.record.getReceiver();
-  return zoneNames[zone] ?? (zone === 'main' ? name : ZONE_LABELS[zone]);
+export function describeZone({ session }: ActionContext, zone: ZoneId): string {
+  return getZoneName(session.record.getReceiver(), zone);
 }
 
 /** `subject` names the setting in a failure message, for example "the volume". */
@@ -78,7 +78,7 @@ export function checkMainZoneOn(
 ): ActionResult | null {
   const isInStandby = context.session.client.getState().displayed.zones.main.power === false;
   if (zone !== 'main' || !isInStandby) return null;
-  return createFailure(`${getZoneName(context, 'main')} is in standby. Turn it on first.`);
+  return createFailure(`${describeZone(context, 'main')} is in standby. Turn it on first.`);
 }
 
 /** HTTP reports only power, volume, mute, input and mode, so nothing else can be confirmed. */

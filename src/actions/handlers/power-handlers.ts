@@ -10,7 +10,7 @@ import {
   describeAmbiguousName,
   describeStatus,
   describeUnansweredRead,
-  getZoneName,
+  describeZone,
 } from './action-context';
 
 export async function setPower(
@@ -22,7 +22,7 @@ export async function setPower(
   const status = isOn
     ? await turnZoneOn(session, zone, { expiresAt })
     : (await applyUserChange(context, createPowerChange(session, zone, false))).status;
-  const message = `${getZoneName(context, zone)} is ${isOn ? 'on' : 'off'}.`;
+  const message = `${describeZone(context, zone)} is ${isOn ? 'on' : 'off'}.`;
   return describeStatus(context, status, 'the power', message);
 }
 

@@ -1,4 +1,5 @@
 import type { ActionResult } from '../../domain/action';
+import { formatSpokenMinutes } from '../../domain/duration-format';
 import { getDefaultSleepMaxMinutes } from '../../receiver/receiver-facts';
 import {
   type ActionContext,
@@ -8,7 +9,7 @@ import {
   createFailure,
   createSuccess,
   describeStatus,
-  getZoneName,
+  describeZone,
 } from './action-context';
 
 export async function startSleepTimer(
@@ -23,8 +24,7 @@ export async function startSleepTimer(
   const failure = checkControlPort(context) ?? checkMainZoneOn(context);
   if (failure !== null) return failure;
   const { status } = await applyUserChange(context, { kind: 'sleep', minutes });
-  const duration = minutes === 1 ? '1 minute' : `${minutes} minutes`;
-  const message = `${getZoneName(context, 'main')} turns off in ${duration}.`;
+  const message = `${describeZone(context, 'main')} turns off in ${formatSpokenMinutes(minutes)}.`;
   return describeStatus(context, status, 'the sleep timer', message);
 }
 

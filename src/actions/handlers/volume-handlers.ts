@@ -9,7 +9,7 @@ import {
   createSuccess,
   describeStatus,
   describeUnansweredRead,
-  getZoneName,
+  describeZone,
 } from './action-context';
 
 const LIMIT_DESCRIPTIONS: Record<VolumeLimitSource, string> = {
@@ -95,7 +95,7 @@ export async function setMute(
   const standbyFailure = checkMainZoneOn(context, zone);
   if (standbyFailure !== null) return standbyFailure;
   const { status } = await applyUserChange(context, { kind: 'mute', zone, isMuted });
-  const message = `${getZoneName(context, zone)} is ${isMuted ? 'muted' : 'unmuted'}.`;
+  const message = `${describeZone(context, zone)} is ${isMuted ? 'muted' : 'unmuted'}.`;
   return describeStatus(context, status, 'mute', message);
 }
 
