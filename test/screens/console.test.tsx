@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { updatePreferences } from '../../src/storage/preferences';
+import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
 async function openEmptyConsole() {
@@ -131,9 +132,7 @@ test('cannot send while the receiver is unreachable', async () => {
 test('cannot send over HTTP', async () => {
   const { simulator } = await openEmptyConsole();
   typeCommand('MU?');
-  simulator.setFaults({ isControlPortRefused: true });
-  act(() => simulator.closeConnections());
-  await advanceTime(3_000);
+  await reconnectWithFaults(simulator, { isControlPortRefused: true });
   expect(screen.getByText('Commands can’t be sent')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { MODELS } from '../../src/demo/models';
 import { SIGNALS } from '../../src/demo/signals';
 import type { SimulatorOptions } from '../../src/demo/simulator-options';
+import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
 const ATMOS_SOURCE = { initialState: { zones: { main: { inputCode: 'MPLAY' } } } };
@@ -86,9 +87,7 @@ test('turns the receiver on from standby and then shows the signal', async () =>
 
 test('says why there are no details over HTTP', async () => {
   const { simulator } = await openSignal();
-  simulator.setFaults({ isControlPortRefused: true });
-  act(() => simulator.closeConnections());
-  await advanceTime(3_000);
+  await reconnectWithFaults(simulator, { isControlPortRefused: true });
   expect(screen.getByText(/Another app is controlling the receiver/)).toBeOnTheScreen();
 });
 

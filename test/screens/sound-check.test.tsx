@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { MODELS, type SimulatedModel } from '../../src/demo/models';
 import type { SimulatedZone } from '../../src/demo/simulator-state';
+import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
 const ATMOS_QUESTION = 'Why isn’t this Atmos?';
@@ -81,9 +82,7 @@ test('drops a known value that the receiver no longer answers', async () => {
 
 test('checks what it can over HTTP', async () => {
   const { simulator } = await openSoundCheck({ mute: true });
-  simulator.setFaults({ isControlPortRefused: true });
-  act(() => simulator.closeConnections());
-  await advanceTime(3_000);
+  await reconnectWithFaults(simulator, { isControlPortRefused: true });
   await advanceTime(CHECK_DURATION_MS);
   expect(screen.getByText('The receiver is muted')).toBeOnTheScreen();
   expect(screen.getByLabelText('Incoming sound, Not checked')).toBeOnTheScreen();

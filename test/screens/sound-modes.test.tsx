@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { MODELS } from '../../src/demo/models';
 import type { SimulatorOptions } from '../../src/demo/simulator-options';
+import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
 const ATMOS_SOURCE = { initialState: { zones: { main: { inputCode: 'MPLAY' } } } };
@@ -101,9 +102,7 @@ test('disables the modes while the receiver is unreachable', async () => {
 
 test('selects a mode over HTTP', async () => {
   const { simulator, writes } = await openSheet();
-  simulator.setFaults({ isControlPortRefused: true });
-  act(() => simulator.closeConnections());
-  await advanceTime(3_000);
+  await reconnectWithFaults(simulator, { isControlPortRefused: true });
   await selectMode('Stereo');
   expect(writes).toContainEqual(expect.objectContaining({ line: 'MSSTEREO', via: 'http' }));
 });
