@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import type { LabeledAction } from './button';
@@ -12,6 +12,9 @@ import { Text } from './text';
 import { TONES } from './tones';
 import { useAnnouncement } from './use-announcement';
 import { useIsNarrowWindow } from './use-is-narrow-window';
+
+/** Fits a long word at the default text size. With less width, the action wraps below the text. */
+const MIN_TEXT_WIDTH = 120;
 
 interface BannerProps {
   tone: 'danger' | 'warning' | 'info';
@@ -34,6 +37,7 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const fillColors = {
     danger: colors.dangerSurface,
     warning: colors.accentSurface,
@@ -44,10 +48,14 @@ export function Banner({
   const isIconHidden = useIsNarrowWindow() && action !== undefined;
   useAnnouncement(title);
   return (
-    <View style={[styles.banner, { backgroundColor: fillColors[tone] }]}>
+    <View style={[styles.banner, action && styles.wrapping, { backgroundColor: fillColors[tone] }]}>
       {isBusy && <Spinner color={color} />}
       {!isBusy && !isIconHidden && <Icon icon={icon} color={color} />}
-      <View accessible role="alert" style={styles.texts}>
+      <View
+        accessible
+        role="alert"
+        style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
         <Text variant="bodyStrong" style={styles.title}>
           {title}
         </Text>
@@ -72,13 +80,14 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: sizes.tile,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxs,
     borderRadius: radii.card,
   },
-  texts: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
+  texts: { flexGrow: 1, flexShrink: 1 },
   title: { lineHeight: 19 },
-  action: { justifyContent: 'center', maxWidth: '35%' },
+  action: { justifyContent: 'center', marginLeft: 'auto' },
 });
