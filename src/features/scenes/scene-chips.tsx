@@ -8,6 +8,7 @@ import { getSceneIconAppearance } from '../../components/scene-icons';
 import type { Scene } from '../../domain/scene';
 import type { SceneLimits } from '../../domain/scene-matching';
 import { spacing } from '../../theme/metrics';
+import { useIsConnected } from '../runtime/use-client-state';
 import { useSceneControl, useSceneLimits, useScenes } from './use-scenes';
 
 const MAX_CHIP_WIDTH = 240;
@@ -44,12 +45,14 @@ function CreateSceneChip(): ReactElement {
 export function SceneChips(): ReactElement {
   const scenes = useScenes();
   const limits = useSceneLimits();
+  const isConnected = useIsConnected();
   return (
     <FlatList
       horizontal
       data={scenes}
       renderItem={({ item }) => <SceneChip scene={item} limits={limits} />}
       ListEmptyComponent={CreateSceneChip}
+      scrollEnabled={isConnected}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
@@ -60,6 +63,11 @@ export function SceneChips(): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.xl },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
   chip: { maxWidth: MAX_CHIP_WIDTH },
 });
