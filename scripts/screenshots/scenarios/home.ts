@@ -106,6 +106,13 @@ export const SCENARIOS: Scenario[] = [
     },
     expectedText: 'Basic controls only',
   }),
+  {
+    name: 'home-demo',
+    arrangeState: async (driver) => {
+      await driver.pressButton('Try demo receiver');
+      await driver.waitForText('Menu');
+    },
+  },
   createScenario('home-cd-receiver', { simulator: { model: MODELS.mCr610 }, scenes: [] }),
   createScenario('home-long-names', {
     simulator: {

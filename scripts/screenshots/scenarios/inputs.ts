@@ -2,7 +2,7 @@ import { MODELS } from '../../../src/demo/models';
 import type { PreviewDriver } from '../../browser/preview-driver';
 import type { Scenario } from '../scenario';
 
-const HIDDEN_INPUTS = MODELS.avcA10h.inputs.map((input) => ({ ...input, isHidden: true }));
+const HIDDEN_INPUTS = MODELS.avrX2000.inputs.map((input) => ({ ...input, isHidden: true }));
 
 async function openInputs(driver: PreviewDriver, zone = 'main'): Promise<void> {
   await driver.openHome();
@@ -18,7 +18,7 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'inputs-empty',
-    simulator: { initialState: { inputs: HIDDEN_INPUTS } },
+    simulator: { model: MODELS.avrX2000, initialState: { inputs: HIDDEN_INPUTS } },
     arrangeState: openInputs,
   },
   {

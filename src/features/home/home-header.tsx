@@ -44,9 +44,10 @@ function ReceiverTitle(): ReactElement {
   const caption = useReceiver(getReceiverCaption);
   const status = useClientState(getStatus);
   const { color, text } = STATUSES[status];
+  const isConnecting = status === 'connecting';
   return (
     <PressableBase
-      label={`${name} ${caption}, ${text}`}
+      label={isConnecting ? `${name} ${text}` : `${name} ${caption}, ${text}`}
       accessibilityHint="Switches to another receiver"
       onPress={() => router.navigate('/sheets/receivers')}
       style={styles.title}
@@ -71,7 +72,7 @@ function ReceiverTitle(): ReactElement {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.text}
         >
-          {status === 'connecting' ? text : caption}
+          {isConnecting ? text : caption}
         </Text>
       </View>
     </PressableBase>

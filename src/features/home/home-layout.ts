@@ -7,8 +7,8 @@ export const MAX_TWO_COLUMN_WIDTH = 960;
 const MIN_TWO_COLUMN_WIDTH = 640;
 /** With the gap below it. */
 const MINI_PLAYER_HEIGHT = 68;
-/** The height of a tablet's header and columns with six scenes. */
-const TABLET_CONTENT_HEIGHT = 720;
+/** The height of a tablet's header and columns, which are centered in the window. */
+const TABLET_CONTENT_HEIGHT = 640;
 /** Below this height, the gaps and the buttons shrink. */
 const MIN_REGULAR_HEIGHT = 640;
 

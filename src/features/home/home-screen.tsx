@@ -65,6 +65,7 @@ function PortraitHome({ layout, isInStandby }: ArrangementProps): ReactElement {
 function VolumeColumn({ layout, isInStandby }: ArrangementProps): ReactElement {
   return (
     <View style={[styles.column, { gap: layout.rowGap }]}>
+      {!isInStandby && layout.arrangement === 'tablet' && <SourceRow />}
       {isInStandby ? <StandbyPanel layout={layout} /> : <VolumePanel layout={layout} />}
       <LimitWarningRow>
         <NoticeRow />
@@ -107,9 +108,8 @@ function TabletHome({ layout, isInStandby }: ArrangementProps): ReactElement {
       <View style={styles.columns}>
         <VolumeColumn layout={layout} isInStandby={isInStandby} />
         <View style={[styles.column, styles.tabletColumn]}>
-          {!isInStandby && <SourceRow />}
-          {!isInStandby && <ShortcutRow layout={layout} />}
           <SceneGrid />
+          {!isInStandby && <ShortcutRow layout={layout} />}
           <MiniPlayer />
         </View>
       </View>

@@ -17,6 +17,8 @@ import { ReplaceableRow } from './replaceable-row';
 
 /** Longer than the app's own correction after Night Mode starts, which needs no warning. */
 const WARNING_DELAY_MS = 400;
+/** The message and two buttons share the height of a row of chips. */
+const MAX_FONT_SCALE = 1.25;
 
 function useHasStayedAboveLimit(): boolean {
   const { limitRaw } = useVolumeLimit('main');
@@ -36,7 +38,7 @@ function useHasStayedAboveLimit(): boolean {
 function WarningButton({ label, onPress }: LabeledAction): ReactElement {
   return (
     <PressableBase label={label} onPress={onPress} style={styles.button}>
-      <Text variant="bodyStrong" color="danger">
+      <Text variant="bodyStrong" color="danger" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </PressableBase>
@@ -54,7 +56,12 @@ function LimitWarning(): ReactElement {
   return (
     <View style={[styles.warning, { backgroundColor: colors.dangerSurface }]}>
       <Icon icon={TriangleAlert} size={18} color="danger" />
-      <Text role="alert" variant="smallLabel" style={styles.message}>
+      <Text
+        role="alert"
+        variant="smallLabel"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         Above your limit
       </Text>
       {hasMute && !isMuted && (

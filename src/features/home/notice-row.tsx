@@ -45,7 +45,7 @@ function HttpControlNotice(): ReactElement {
       {isExplained && (
         <Dialog
           title="Basic controls only"
-          message="The receiver gives full control to one app at a time, and a home automation system or an earlier connection still has it."
+          message="The receiver gives full control to one app at a time, and something else has it now, such as a home automation system or an earlier connection."
           onClose={closeDialog}
           footer={<Button label="OK" onPress={closeDialog} style={DIALOG_BUTTON_STYLE} />}
         >

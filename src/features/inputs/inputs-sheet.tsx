@@ -21,8 +21,7 @@ function InputChoices({ zone }: { zone: ZoneId }): ReactElement {
 
   function selectInput(inputCode: string): void {
     void executeAction({ type: 'selectInput', zone, inputCode });
-    if (router.canGoBack()) router.back();
-    else router.replace('/');
+    router.back();
   }
 
   if (choices.length === 0) {

@@ -54,5 +54,5 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     bar: { backgroundColor: colors.background, borderTopColor: colors.border, elevation: 0 },
     item: { minHeight: sizes.tabBar },
-    label: { fontSize: 11, lineHeight: 13, fontWeight: '500' },
+    label: { fontSize: 11, lineHeight: 14, fontWeight: '500', overflow: 'visible' },
   });
