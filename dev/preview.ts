@@ -13,6 +13,8 @@ import { StandIns } from './stand-ins/stand-ins';
 export interface PreviewOptions {
   simulator?: Partial<SimulatorOptions>;
   isPanelHidden?: boolean;
+  /** The phone's text size setting, as layouts read it. `scaleText` enlarges the text itself. */
+  fontScale?: number;
 }
 
 declare global {

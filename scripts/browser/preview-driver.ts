@@ -7,7 +7,7 @@ import type { SceneFields } from '../../src/domain/scene';
 const ACTION_TIMEOUT_MS = 30_000;
 
 /** Sizes in points, with the safe-area insets of such a device. */
-export const DEVICES = {
+const DEVICES = {
   phone: { width: 390, height: 844, top: 47, bottom: 34 },
   smallPhone: { width: 320, height: 568, top: 20, bottom: 0 },
   landscapePhone: { width: 844, height: 390, top: 0, bottom: 21 },

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { Browser } from 'playwright-core';
 
 import { type DriverOptions, PreviewDriver } from '../browser/preview-driver';
+import { scaleText } from '../browser/scale-text';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 /** Transitions take up to 250 ms, and a sheet slides in for longer. */
@@ -42,6 +43,10 @@ export async function runScenario(
     for (const colorScheme of ['dark', 'light'] as const) {
       await driver.page.emulateMedia({ colorScheme });
       await driver.page.waitForTimeout(TRANSITION_MS);
+      if (options.fontScale !== undefined) {
+        await scaleText(driver.page, options.fontScale);
+        await driver.page.waitForTimeout(TRANSITION_MS);
+      }
       await inspectPage(driver, colorScheme);
     }
     if (driver.problems.length > 0)
