@@ -16,6 +16,7 @@ import { importBackup } from '../../storage/backup/import-backup';
 import { listReceivers } from '../../storage/receivers';
 import { useRuntime } from '../runtime/runtime-context';
 import { useStored } from '../runtime/use-stored';
+import { leaveScreen } from '../shell/leave-screen';
 import { ImportPreviewDialog } from './import-preview-dialog';
 import { NoticeCard } from './notice-card';
 import { useBackupFiles } from './use-backup-files';
@@ -24,12 +25,6 @@ import { useBackupFiles } from './use-backup-files';
 function openHome(): void {
   if (router.canDismiss()) router.dismissAll();
   router.replace('/');
-}
-
-/** A link opens this route with no screen below it. */
-function leaveScreen(hasReceiver: boolean): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(hasReceiver ? '/' : '/setup');
 }
 
 /** Works without a receiver, so that a new phone can start from a backup. */
@@ -70,7 +65,9 @@ export function BackupScreen(): ReactElement {
   );
   return (
     <Screen
-      header={<CompactHeader title="Backup" onBack={() => leaveScreen(hasReceiver)} />}
+      header={
+        <CompactHeader title="Backup" onBack={() => leaveScreen(hasReceiver ? '/' : '/setup')} />
+      }
       footer={footer}
     >
       {state.status === 'failed' && (

@@ -5,7 +5,7 @@ import { Button } from '../../components/button';
 import { ConfirmDialog } from '../../components/confirm-dialog';
 import { Screen } from '../../components/screen';
 import { CompactHeader } from '../../components/screen-header';
-import { useDiscardGuard } from '../scenes/editor/use-discard-guard';
+import { useDiscardGuard } from '../shell/use-discard-guard';
 
 interface LimitEditorProps {
   title: string;

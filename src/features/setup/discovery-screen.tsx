@@ -15,6 +15,7 @@ import { useAnnouncement } from '../../components/use-announcement';
 import type { NetworkProblem } from '../connection/use-network-problem';
 import { useRuntime, useServices } from '../runtime/runtime-context';
 import { useObservable } from '../runtime/use-observable';
+import { leaveScreen } from '../shell/leave-screen';
 import { DemoButton } from './demo-button';
 import { DiscoveredReceiverRow } from './discovered-receiver-row';
 import { FAILURE_APPEARANCES } from './failure-appearances';
@@ -51,17 +52,11 @@ function getSearchStatus({ isSearching, receivers, networkProblem }: SearchState
   return receivers.length === 0 ? 'nothingFound' : 'found';
 }
 
-/** A link can open Setup with no screen under it. */
-function leaveSetup(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 function DiscoveryHeader(): ReactElement {
   const { activeSession } = useRuntime();
   // Read once, so that saving the first receiver does not change the header as Setup closes.
   const [hasReceiver] = useState(() => activeSession.getState() !== null);
-  if (hasReceiver) return <CompactHeader title="Add receiver" onBack={leaveSetup} />;
+  if (hasReceiver) return <CompactHeader title="Add receiver" onBack={() => leaveScreen('/')} />;
   return (
     <PressableBase
       label="Restore from a backup"

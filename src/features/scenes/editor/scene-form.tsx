@@ -24,7 +24,7 @@ import { useSceneEnvironment, useScenes } from '../use-scenes';
 import { IconPicker } from './icon-picker';
 import { InputRow } from './input-row';
 import { SoundRows } from './sound-rows';
-import { useDiscardGuard } from './use-discard-guard';
+import { useDiscardGuard } from '../../shell/use-discard-guard';
 import { VolumeField } from './volume-field';
 import { Zone2Section } from './zone2-section';
 
