@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import type { SimulatedReceiver } from '../../src/demo/simulated-receiver';
+import { pressControl } from '../support/controls';
 import { applyOutsideChange, getSpokenVolume, getVolumeControl } from '../support/home-controls';
-import { pressControl } from '../support/press-control';
 import { renderConnectedApp } from '../support/render-app';
 
 const BANNER_DEADLINE_MS = 2_000;

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { adjustControl, pressButton } from '../support/controls';
 import { advanceTime, renderApp } from '../support/render-app';
-import { adjustControl } from '../support/settings-actions';
-import { pressButton, startDemo } from '../support/setup-steps';
+import { startDemo } from '../support/setup-steps';
 
 async function renderDemo() {
   const { runtime } = await renderApp();

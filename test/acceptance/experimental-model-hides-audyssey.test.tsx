@@ -3,8 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { MODELS } from '../../src/demo/models';
 import { getDefaultReceiver } from '../../src/storage/receivers';
 import { PROBE_DURATION_MS } from '../support/connected-runtime';
+import { pressButton } from '../support/controls';
 import { renderApp } from '../support/render-app';
-import { pressButton, testDiscoveredReceiver } from '../support/setup-steps';
+import { testDiscoveredReceiver } from '../support/setup-steps';
 
 async function addUnlistedModelAndOpenSound(settings) {
   const app = await renderApp({ simulator: { model: { ...MODELS.nr1711, settings } } });

@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { pressButton } from '../support/controls';
 import { renderApp } from '../support/render-app';
-import { pressButton, startDemo } from '../support/setup-steps';
+import { startDemo } from '../support/setup-steps';
 
 test('omits an input that was hidden on the demo receiver from the Inputs sheet', async () => {
   await renderApp();

@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { pressButton } from '../support/controls';
 import { renderApp } from '../support/render-app';
-import { pressButton, typeAddress } from '../support/setup-steps';
+import { typeAddress } from '../support/setup-steps';
 
 test('shows an error and keeps Save disabled for an octet above 255', async () => {
   await renderApp();

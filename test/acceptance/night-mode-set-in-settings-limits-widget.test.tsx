@@ -2,8 +2,9 @@ import { act } from 'expo-router/testing-library';
 
 import { stampRequest } from '../../src/domain/widget-request';
 import { settlePromise } from '../support/connected-runtime';
+import { setSwitch } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
-import { changeLimit, setSwitch } from '../support/settings-actions';
+import { changeLimit } from '../support/settings-actions';
 
 /** The receiver plays at raw 30, below every limit, and the widget's scene asks for 55. */
 function renderSettings() {

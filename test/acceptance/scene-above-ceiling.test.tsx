@@ -1,9 +1,9 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { listScenes } from '../../src/storage/scenes';
+import { adjustControl, pressButton } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 import { typeSceneName } from '../support/scene-actions';
-import { adjustControl, pressButton } from '../support/settings-actions';
 
 test('a scene at raw 70 cannot be saved under a ceiling of 60, and the message shows the limit', async () => {
   const { runtime, store, receiverId } = await renderConnectedApp({ initialUrl: '/scenes' });

@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { SAMPLE_SCENES } from '../../dev/sample-data';
+import { openTab } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
-import { chooseSceneOption, openTab } from '../support/scene-actions';
+import { chooseSceneOption } from '../support/scene-actions';
 
 async function deleteGamingScene() {
   await openTab('Scenes');

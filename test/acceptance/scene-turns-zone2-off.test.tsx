@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { openTab } from '../support/controls';
 import { renderConnectedApp } from '../support/render-app';
-import { openTab, runSceneFromRow } from '../support/scene-actions';
+import { runSceneFromRow } from '../support/scene-actions';
 
 test('Zone 2 shows as off on the Zones screen after a scene that turns it off', async () => {
   const { simulator } = await renderConnectedApp({

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { pressControl } from '../support/press-control';
+import { pressControl } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
 const FIFTEEN_MINUTES_MS = 15 * 60_000;

@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { listTips } from '../../src/storage/tips';
+import { pressButton, setSwitch } from '../support/controls';
 import { renderConnectedApp } from '../support/render-app';
-import { pressButton, setSwitch } from '../support/settings-actions';
 
 async function cancelTip() {
   const app = await renderConnectedApp({ initialUrl: '/settings' });

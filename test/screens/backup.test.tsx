@@ -3,8 +3,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { createBackup } from '../../src/storage/backup/create-backup';
 import { PROBE_DURATION_MS } from '../support/connected-runtime';
+import { pressButton, setSwitch } from '../support/controls';
 import { advanceTime, renderApp, renderConnectedApp } from '../support/render-app';
-import { changeLimit, pressButton, setSwitch } from '../support/settings-actions';
+import { changeLimit } from '../support/settings-actions';
 
 function renderBackup() {
   return renderConnectedApp({ initialUrl: '/backup', scenes: [{}] });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { updatePreferences } from '../../src/storage/preferences';
+import { pressButton } from '../support/controls';
 import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
@@ -9,11 +10,6 @@ async function openEmptyConsole() {
   const app = await renderConnectedApp({ initialUrl: '/console' });
   await pressButton('Clear');
   return app;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
 
 function typeCommand(text: string) {

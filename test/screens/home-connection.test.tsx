@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { CONTROL_PORT } from '../../src/domain/network';
+import { pressControl } from '../support/controls';
 import { applyOutsideChange, getSpokenVolume, getVolumeControl } from '../support/home-controls';
-import { pressControl } from '../support/press-control';
 import { advanceTime, renderApp, renderConnectedApp } from '../support/render-app';
 
 const BUSY_MESSAGE = 'Another app is controlling the receiver.';

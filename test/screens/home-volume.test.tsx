@@ -4,8 +4,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { VolumeFader } from '../../src/components/volume/volume-fader';
 import { MainVolumeControl } from '../../src/features/home/main-volume-control';
 import { updatePreferences } from '../../src/storage/preferences';
+import { REPLY_DURATION_MS, pressControl } from '../support/controls';
 import { applyOutsideChange, getSpokenVolume, getVolumeControl } from '../support/home-controls';
-import { pressControl, REPLY_DURATION_MS } from '../support/press-control';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
 function renderAtVolume(volumeRaw: number) {

@@ -3,8 +3,8 @@ import { screen } from 'expo-router/testing-library';
 import { addSimulatedReceiver } from '../../dev/sample-data';
 import { MODELS } from '../../src/demo/models';
 import { updateReceiver } from '../../src/storage/receivers';
+import { pressControl } from '../support/controls';
 import { applyOutsideChange, getSpokenVolume, getVolumeControl } from '../support/home-controls';
-import { pressControl } from '../support/press-control';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
 const STANDBY = { initialState: { zones: { main: { power: false } } } };

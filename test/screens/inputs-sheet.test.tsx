@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { MODELS } from '../../src/demo/models';
+import { pressControl } from '../support/controls';
 import { applyOutsideChange } from '../support/home-controls';
-import { pressControl } from '../support/press-control';
 import { renderConnectedApp } from '../support/render-app';
 
 function renderSheet(zone = 'main', simulator = {}) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { pressControl } from '../support/press-control';
+import { pressControl } from '../support/controls';
 import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 

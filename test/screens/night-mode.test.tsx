@@ -1,13 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
+import { adjustControl, pressButton, setSwitch } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
-import {
-  adjustControl,
-  changeLimit,
-  pressButton,
-  restartApp,
-  setSwitch,
-} from '../support/settings-actions';
+import { changeLimit, restartApp } from '../support/settings-actions';
 
 /** The clock is checked once a minute. */
 async function setClock(day: number, hour: number) {

@@ -3,10 +3,9 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { PLAYER_ID } from '../../src/demo/heos/heos-commands';
 import { MODELS } from '../../src/demo/models';
 import { HEOS_PORT } from '../../src/domain/network';
-import { pressControl, REPLY_DURATION_MS } from '../support/press-control';
+import { REPLY_DURATION_MS, adjustControl, pressControl } from '../support/controls';
 import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
-import { adjustControl } from '../support/settings-actions';
 
 const MINI_PLAYER = { name: /^Now playing/ };
 const FILM_WITH_MUSIC_IN_ZONE_2 = {

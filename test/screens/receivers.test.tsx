@@ -12,14 +12,10 @@ import {
 } from '../../src/storage/receivers';
 import { listScenes } from '../../src/storage/scenes';
 import { PROBE_DURATION_MS } from '../support/connected-runtime';
+import { adjustControl, pressButton, setSwitch } from '../support/controls';
 import { advanceTime, renderApp, renderConnectedApp } from '../support/render-app';
-import { adjustControl, restartApp, setSwitch } from '../support/settings-actions';
-import {
-  pressButton,
-  startDemo,
-  testAddress,
-  testDiscoveredReceiver,
-} from '../support/setup-steps';
+import { restartApp } from '../support/settings-actions';
+import { startDemo, testAddress, testDiscoveredReceiver } from '../support/setup-steps';
 
 async function openRoute(href: string) {
   act(() => router.navigate(href));

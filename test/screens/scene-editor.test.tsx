@@ -4,15 +4,14 @@ import { act, screen } from 'expo-router/testing-library';
 import { MODELS } from '../../src/demo/models';
 import { listScenes } from '../../src/storage/scenes';
 import { saveSoundFavorite } from '../../src/storage/sound-favorites';
+import { adjustControl, chooseRadio, pressButton, setSwitch } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 import {
-  chooseRadio,
   chooseSceneOption,
   listShownSceneNames,
   runSceneFromRow,
   typeSceneName,
 } from '../support/scene-actions';
-import { adjustControl, pressButton, setSwitch } from '../support/settings-actions';
 import { buildSoundFavorite } from '../support/stored-records';
 
 async function renderScenes(options: Parameters<typeof renderConnectedApp>[0] = {}) {

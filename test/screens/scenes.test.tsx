@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { SAMPLE_SCENES } from '../../dev/sample-data';
 import { listScenes } from '../../src/storage/scenes';
 import { IN_STANDBY } from '../support/actions';
+import { pressButton } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 import {
   chooseSceneOption,
@@ -11,7 +12,7 @@ import {
   runSceneFromRow,
   typeSceneName,
 } from '../support/scene-actions';
-import { pressButton, restartApp } from '../support/settings-actions';
+import { restartApp } from '../support/settings-actions';
 
 const MANY_SCENES = Array.from({ length: 400 }, (_, index) => ({ name: `Scene ${index}` }));
 

@@ -4,14 +4,9 @@ import { Platform } from 'react-native';
 import { addSimulatedReceiver } from '../../dev/sample-data';
 import { MODELS } from '../../src/demo/models';
 import { listReceivers } from '../../src/storage/receivers';
+import { adjustControl, pressButton, setSwitch } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
-import {
-  adjustControl,
-  changeLimit,
-  pressButton,
-  restartApp,
-  setSwitch,
-} from '../support/settings-actions';
+import { changeLimit, restartApp } from '../support/settings-actions';
 
 function renderSettings(options: Parameters<typeof renderConnectedApp>[0] = {}) {
   return renderConnectedApp({ initialUrl: '/settings', ...options });

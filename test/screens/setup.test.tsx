@@ -3,11 +3,11 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { listReceivers, updateReceiver } from '../../src/storage/receivers';
 import { listScenes } from '../../src/storage/scenes';
+import { pressButton } from '../support/controls';
 import { advanceTime, renderApp, renderConnectedApp } from '../support/render-app';
 import {
   CONNECTION_TEST_DURATION_MS,
   DISCOVERY_DURATION_MS,
-  pressButton,
   startDemo,
   testAddress,
   testDiscoveredReceiver,

@@ -1,10 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { MODELS } from '../../src/demo/models';
-import { pressControl, REPLY_DURATION_MS } from '../support/press-control';
+import { REPLY_DURATION_MS, adjustControl, pressControl } from '../support/controls';
 import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
-import { adjustControl } from '../support/settings-actions';
 
 const MINUTE_MS = 60_000;
 

@@ -5,7 +5,7 @@ import { addSimulatedReceiver } from '../../dev/sample-data';
 import { MODELS } from '../../src/demo/models';
 import { createSettingsSnapshot } from '../../src/domain/sound-snapshot';
 import { saveSoundFavorite } from '../../src/storage/sound-favorites';
-import { pressControl } from '../support/press-control';
+import { pressControl } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
 const SWITCH_DURATION_MS = 1_200;

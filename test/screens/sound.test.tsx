@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { MODELS } from '../../src/demo/models';
-import { pressControl, REPLY_DURATION_MS } from '../support/press-control';
+import { REPLY_DURATION_MS, pressControl } from '../support/controls';
 import { advanceTime, renderApp, renderConnectedApp } from '../support/render-app';
 
 const STANDBY = { zones: { main: { power: false } } };

@@ -2,8 +2,9 @@ import { act, screen } from 'expo-router/testing-library';
 
 import type { TipResult } from '../../src/domain/services';
 import { listTips } from '../../src/storage/tips';
+import { pressButton } from '../support/controls';
 import { renderConnectedApp } from '../support/render-app';
-import { pressButton, restartApp } from '../support/settings-actions';
+import { restartApp } from '../support/settings-actions';
 
 async function purchaseTip(status: TipResult['status']) {
   const app = await renderConnectedApp({ initialUrl: '/tip-jar' });

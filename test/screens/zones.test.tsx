@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { MODELS } from '../../src/demo/models';
 import { updateReceiver } from '../../src/storage/receivers';
-import { pressControl, REPLY_DURATION_MS } from '../support/press-control';
+import { REPLY_DURATION_MS, adjustControl, pressControl } from '../support/controls';
 import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
-import { adjustControl, restartApp } from '../support/settings-actions';
+import { restartApp } from '../support/settings-actions';
 
 function renderZones(zones = {}, simulatorOptions = {}) {
   return renderConnectedApp({

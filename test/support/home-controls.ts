@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { REPLY_DURATION_MS } from './press-control';
+import { REPLY_DURATION_MS } from './controls';
 import { advanceTime } from './render-app';
 
 export function getVolumeControl() {

@@ -1,20 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressButton } from './controls';
 import { advanceTime } from './render-app';
-import { pressButton } from './settings-actions';
 
 /** Longer than a scene takes from standby. */
 const SCENE_DURATION_MS = 4_000;
-
-/** A tab has the role `button` on iOS and `tab` on Android. */
-export async function openTab(title: string) {
-  fireEvent.press(screen.getByRole(/^(button|tab)$/, { name: new RegExp(`^${title}`) }));
-  await advanceTime(100);
-}
-
-export function chooseRadio(name: string) {
-  fireEvent.press(screen.getByRole('radio', { name }));
-}
 
 export function getSceneRow(sceneName: string) {
   return screen.getByRole('button', { name: new RegExp(`^${sceneName}, `) });

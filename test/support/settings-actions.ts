@@ -1,30 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
 import { PROBE_DURATION_MS } from './connected-runtime';
+import { adjustControl, pressButton } from './controls';
 import { advanceTime, renderApp } from './render-app';
-
-/** Covers a navigation and a confirmed correction of the volume. */
-const SETTLE_DURATION_MS = 1_000;
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
-export async function setSwitch(name: string, isOn: boolean) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn);
-  await advanceTime(SETTLE_DURATION_MS);
-}
-
-/** A negative `stepCount` decrements. */
-export function adjustControl(name: string, stepCount: number) {
-  const actionName = stepCount < 0 ? 'decrement' : 'increment';
-  for (let index = 0; index < Math.abs(stepCount); index += 1) {
-    fireEvent(screen.getByRole('adjustable', { name }), 'accessibilityAction', {
-      nativeEvent: { actionName },
-    });
-  }
-}
 
 /** Starts and ends on the Settings tab. */
 export async function changeLimit(name: 'Volume limit' | 'Night limit', stepCount: number) {

@@ -1,15 +1,10 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { pressButton } from './controls';
 import { advanceTime } from './render-app';
 
 export const DISCOVERY_DURATION_MS = 3_500;
 export const CONNECTION_TEST_DURATION_MS = 5_000;
-const NAVIGATION_DURATION_MS = 100;
-
-export async function pressButton(name: string | RegExp, durationMs = NAVIGATION_DURATION_MS) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(durationMs);
-}
 
 export function typeAddress(text: string) {
   fireEvent.changeText(screen.getByLabelText('IP address'), text);
