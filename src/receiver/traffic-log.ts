@@ -1,6 +1,6 @@
 import { Emitter, type Observable } from '../domain/observable';
 
-export const MAX_LOG_ENTRY_COUNT = 1_000;
+const MAX_LOG_ENTRY_COUNT = 1_000;
 
 export interface TrafficEntry {
   id: number;

@@ -3,7 +3,7 @@ import type { DiracSlot, SignalState, SoundModeGroup } from '../../domain/receiv
 import type { ZoneId } from '../../domain/zones';
 
 /** A value that the app can both set and see reported in the same form. */
-export type WritableValue =
+type WritableValue =
   /** `PW`: on while any zone is on; standby switches every zone off. */
   | { kind: 'unitPower'; isOn: boolean }
   | { kind: 'power'; zone: ZoneId; isOn: boolean }
