@@ -212,9 +212,11 @@ export class ReceiverClient implements Observable<ClientState> {
   }
 
   private refreshReportedValues(keys: StateKey[]): void {
-    const isUseful = (key: StateKey): boolean =>
-      this.stateTracker.reportedKeys.has(key) && !this.queue.hasEntry(getQuery(key));
-    if (keys.length > 0) this.refreshValues(keys.filter(isUseful));
+    for (const key of keys) {
+      const isUseful =
+        this.stateTracker.reportedKeys.has(key) && !this.queue.hasEntry(getQuery(key));
+      if (isUseful) this.refreshValues([key]);
+    }
   }
 
   private handleFirstWrite(change: Change): void {

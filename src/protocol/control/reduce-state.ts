@@ -24,7 +24,10 @@ function setField<Fields, Key extends keyof Fields>(
   key: Key,
   value: Fields[Key],
 ): Fields {
-  return record[key] === value ? record : { ...record, [key]: value };
+  if (record[key] === value) return record;
+  const copy = { ...record };
+  copy[key] = value;
+  return copy;
 }
 
 function mergeFields<Fields extends object>(record: Fields, fields: Partial<Fields>): Fields {
@@ -47,8 +50,12 @@ function setZoneField<Key extends keyof ZoneState>(
   key: Key,
   value: ZoneState[Key],
 ): ReceiverState {
-  const zoneState = setField(state.zones[zone], key, value);
-  return setField(state, 'zones', setField(state.zones, zone, zoneState));
+  // Most lines end here, and a spread that always sees one shape is faster than that of `setField`.
+  if (state.zones[zone][key] === value) return state;
+  const zones = { ...state.zones };
+  zones[zone] = { ...zones[zone] };
+  zones[zone][key] = value;
+  return { ...state, zones };
 }
 
 function setPower(state: ReceiverState, zone: ZoneId, isOn: boolean): ReceiverState {
