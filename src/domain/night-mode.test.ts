@@ -1,4 +1,4 @@
-/** @jest-environment ./test/support/berlin-time-environment.js */
+/** @jest-environment <rootDir>/test/support/berlin-time-environment.js */
 import {
   getNextNightBoundary,
   getNightModeSwitchPatch,
