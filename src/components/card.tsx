@@ -15,7 +15,6 @@ interface CardProps {
 interface PressableCardProps extends CardProps {
   label: string;
   onPress: () => void;
-  onLongPress?: () => void;
   isDisabled?: boolean;
   isBusy?: boolean;
 }

@@ -5,7 +5,7 @@ import { applyOpacity, type ColorName } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon } from './icon';
-import { PressableBase, type PressableRole } from './pressable-base';
+import { PressableBase } from './pressable-base';
 import { Spinner } from './spinner';
 import { useSelectableStyle } from './surface';
 import { Text } from './text';
@@ -19,7 +19,6 @@ interface ChipProps {
   icon?: LucideIcon;
   iconColor?: ColorName;
   trailingIcon?: LucideIcon;
-  role?: PressableRole;
   isSelected?: boolean;
   isDisabled?: boolean;
   /** Replaces `icon` with a spinner of the same size. */

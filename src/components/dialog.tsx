@@ -66,6 +66,7 @@ export function Dialog({
               <IsOnSurfaceContext value>
                 <ScrollView
                   alwaysBounceVertical={false}
+                  tabIndex={0}
                   keyboardShouldPersistTaps="handled"
                   contentContainerStyle={styles.content}
                 >

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../theme/metrics';
 import { Icon } from './icon';
 import { PressableBase, type PressableRole } from './pressable-base';
@@ -18,7 +18,6 @@ interface OptionTileProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   spokenLabel?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function OptionTile({
@@ -28,7 +27,6 @@ export function OptionTile({
   role = 'radio',
   isSelected = false,
   spokenLabel = [label, caption].filter(Boolean).join(' '),
-  style,
   ...pressableProps
 }: OptionTileProps): ReactElement {
   const selectableStyle = useSelectableStyle(isSelected);
@@ -46,7 +44,6 @@ export function OptionTile({
         isNarrow && styles.narrowTile,
         !icon && styles.centeredTile,
         selectableStyle,
-        style,
       ]}
       {...pressableProps}
     >

@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ActionMenu } from './action-menu';
+import { Banner } from './banner';
 import { Button } from './button';
 import { ConfirmDialog } from './confirm-dialog';
 import { PromptDialog } from './prompt-dialog';
@@ -23,7 +25,33 @@ const renderInApp = (element) => render(element, { wrapper: Providers });
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const pressBackdrop = () => fireEvent(screen.getByTestId('dialog-backdrop'), 'responderRelease');
 
-beforeEach(() => jest.useFakeTimers());
+function listAnnouncements() {
+  const announceMock = Platform.select({
+    ios: AccessibilityInfo.announceForAccessibilityWithOptions,
+    android: AccessibilityInfo.announceForAccessibility,
+  });
+  return announceMock.mock.calls.map(([message]) => message);
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
+
+test.each([
+  { isFocused: true, expected: ['Receiver unreachable'] },
+  { isFocused: false, expected: [] },
+])(
+  'a Banner announces $expected when its screen has isFocused $isFocused',
+  ({ isFocused, expected }) => {
+    render(
+      <NavigationContext value={{ isFocused: () => isFocused }}>
+        <Banner tone="danger" title="Receiver unreachable" />
+      </NavigationContext>,
+    );
+    expect(listAnnouncements()).toEqual(expected);
+  },
+);
 
 describe('toast', () => {
   function ToastButton({ action }) {
@@ -34,7 +62,7 @@ describe('toast', () => {
   test('is announced', () => {
     renderInApp(<ToastButton />);
     pressButton('Delete');
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Deleted');
+    expect(listAnnouncements()).toEqual(['Deleted']);
   });
 
   test('disappears after 5 s', () => {
@@ -111,6 +139,11 @@ describe('PromptDialog', () => {
     const { onSubmit } = renderPromptWithText(' Patio ');
     pressButton('Save');
     expect(onSubmit).toHaveBeenCalledWith('Patio');
+  });
+
+  test('counts an emoji as one character', () => {
+    renderPromptWithText('Patio 🍿🎬');
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
   });
 
   test.each(['  ', 'Upstairs bedroom'])('disables Save for "%s"', (text) => {

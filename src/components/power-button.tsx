@@ -6,7 +6,6 @@ interface PowerButtonProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   label?: string;
-  isBusy?: boolean;
   isDisabled?: boolean;
 }
 
@@ -14,7 +13,6 @@ export function PowerButton({
   isOn,
   onChange,
   label = 'Power',
-  isBusy,
   isDisabled = false,
 }: PowerButtonProps): ReactElement {
   return (
@@ -26,7 +24,6 @@ export function PowerButton({
       size={48}
       iconSize={23}
       isSelected={isOn}
-      isBusy={isBusy}
       isDisabled={isDisabled}
       onPress={() => onChange(!isOn)}
     />

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import type { TextInputProps } from 'react-native';
+import { isNameWithinLength } from '../domain/name-length';
 import { Button } from './button';
 import { Dialog, DIALOG_BUTTON_STYLE } from './dialog';
 import { TextField } from './text-field';
@@ -11,7 +12,6 @@ interface PromptProps {
   label: string;
   initialValue?: string;
   maxLength?: number;
-  submitLabel?: string;
   /** Receives trimmed, non-empty text and returns the message to show, if any. */
   getError?: (text: string) => string | undefined;
   inputProps?: Pick<TextInputProps, 'placeholder' | 'inputMode' | 'autoCapitalize' | 'autoCorrect'>;
@@ -26,7 +26,6 @@ function Prompt({
   label,
   initialValue = '',
   maxLength,
-  submitLabel = 'Save',
   getError,
   inputProps,
   onSubmit,
@@ -37,7 +36,7 @@ function Prompt({
 
   function validateText(): string | undefined {
     if (trimmedText === '') return undefined;
-    if (maxLength !== undefined && trimmedText.length > maxLength) {
+    if (maxLength !== undefined && !isNameWithinLength(trimmedText, maxLength)) {
       return `Use ${maxLength} characters or fewer.`;
     }
     return getError?.(trimmedText);
@@ -65,7 +64,7 @@ function Prompt({
             style={DIALOG_BUTTON_STYLE}
           />
           <Button
-            label={submitLabel}
+            label="Save"
             isDisabled={!canSubmit}
             onPress={submitText}
             style={DIALOG_BUTTON_STYLE}

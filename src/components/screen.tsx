@@ -67,6 +67,7 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             alwaysBounceVertical={false}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               columnStyle,

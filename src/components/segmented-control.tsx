@@ -16,7 +16,6 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => void;
   /** Gives each segment a minimum width, for a control that does not fill its container. */
   isInline?: boolean;
-  isDisabled?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -25,7 +24,6 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   isInline = false,
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = useControlColor();
@@ -39,7 +37,6 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             label={option.spokenLabel ?? option.label}
             isSelected={isSelected}
-            isDisabled={isDisabled}
             onPress={() => {
               if (!isSelected) onChange(option.value);
             }}

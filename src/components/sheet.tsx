@@ -37,14 +37,18 @@ export function Sheet({ title, subtitle, accessory, children }: SheetProps): Rea
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  // iOS adds the bottom safe area to the sheet's height, and insets the scroll view by it.
+  const bottomInset = Platform.OS === 'ios' ? 0 : insets.bottom;
   return (
     <ScrollView
       // Android's sheet takes the drag only after a nested scroll view has reached its top.
       nestedScrollEnabled
+      contentInsetAdjustmentBehavior="automatic"
       alwaysBounceVertical={false}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={[styles.sheet, { maxHeight: height * MAX_WINDOW_FRACTION }]}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
     >
       {/* `sheetGrabberVisible` has no effect on Android. */}
       {Platform.OS === 'android' && <View style={styles.grabber} />}

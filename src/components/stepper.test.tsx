@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AppState } from 'react-native';
 import { Stepper } from './stepper';
 
 function BassStepper({ initialValue = 0, isDisabled = false }) {
@@ -53,6 +54,24 @@ test('a hold does not resume after the stepper was disabled', () => {
   screen.rerender(<BassStepper />);
   advanceTimers(2);
   expect(getValue()).toHaveAccessibilityValue({ text: '1' });
+});
+
+test('a hold ends when the app leaves the foreground', () => {
+  render(<BassStepper />);
+  fireEvent(getIncreaseButton(), 'longPress');
+  const [, notifyListener] = AppState.addEventListener.mock.lastCall;
+  act(() => notifyListener('background'));
+  advanceTimers(2);
+  expect(getValue()).toHaveAccessibilityValue({ text: '1' });
+});
+
+test('a hold ends when the stepper unmounts', () => {
+  const onChange = jest.fn();
+  render(<Stepper label="Bass" value={0} min={-6} max={6} onChange={onChange} />);
+  fireEvent(getIncreaseButton(), 'longPress');
+  screen.unmount();
+  advanceTimers(2);
+  expect(onChange).toHaveBeenCalledTimes(1);
 });
 
 test('the increase button is disabled at the maximum', () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Platform, StyleSheet, Switch } from 'react-native';
 import { opacities } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { ListRow, type ListRowProps } from './list-row';
@@ -15,8 +15,6 @@ interface SwitchRowProps extends Pick<
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   const isDisabled = rowProps.isDisabled === true || rowProps.disabledReason !== undefined;
-  // react-native-web reads the color of the "on" thumb from a prop that React Native ignores.
-  const thumbProps = { thumbColor: colors.switchThumb, activeThumbColor: colors.switchThumb };
   return (
     <ListRow
       {...rowProps}
@@ -30,13 +28,16 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
           disabled={isDisabled}
           hitSlop={8}
           trackColor={{ false: colors.track, true: colors.accent }}
+          thumbColor={colors.switchThumb}
           ios_backgroundColor={colors.track}
           style={isDisabled && styles.disabled}
-          {...thumbProps}
         />
       }
     />
   );
 }
 
-const styles = StyleSheet.create({ disabled: { opacity: opacities.disabled } });
+const styles = StyleSheet.create({
+  // iOS dims a disabled switch by itself.
+  disabled: { opacity: Platform.OS === 'ios' ? 1 : opacities.disabled },
+});

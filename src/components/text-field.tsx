@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -8,14 +8,14 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
-import { opacities, radii, sizes, spacing } from '../theme/metrics';
+import { radii, sizes, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { typography } from '../theme/typography';
 import { InlineMessage } from './inline-message';
 import { useControlColor } from './surface';
 import { Text } from './text';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   /** Keeps `label` for screen readers only. */
@@ -27,9 +27,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'editable'> {
   /** `title` is a card with large text, `code` a monospace pill. */
   variant?: 'regular' | 'title' | 'code';
   leading?: ReactNode;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -40,7 +38,6 @@ export function TextField({
   counterLimit,
   variant = 'regular',
   leading,
-  isDisabled = false,
   style,
   onFocus,
   onBlur,
@@ -53,7 +50,7 @@ export function TextField({
   const borderColor = error === undefined ? validBorderColor : colors.danger;
   const length = countGraphemes(inputProps.value);
   return (
-    <View aria-disabled={isDisabled} style={[styles.field, isDisabled && styles.disabled, style]}>
+    <View style={[styles.field, style]}>
       {!isLabelHidden && (
         <Text variant="captionStrong" color="textSecondary" style={styles.note}>
           {label}
@@ -63,7 +60,6 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
-          editable={!isDisabled}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -113,9 +109,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg - sizes.selectedBorder,
     borderWidth: sizes.selectedBorder,
   },
-  // The box's border is the focus indicator.
-  input: { flex: 1, minWidth: 0, alignSelf: 'stretch', outlineStyle: 'solid', outlineWidth: 0 },
-  disabled: { opacity: opacities.disabled },
+  input: { flex: 1, minWidth: 0, alignSelf: 'stretch' },
 });
 
 const boxStyles = StyleSheet.create({

@@ -8,8 +8,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { ToastView, type Toast } from './toast-view';
+import { announceMessage } from './use-announcement';
 
 const DISPLAY_DURATION_MS = 5000;
 const DISPLAY_DURATION_WITH_ACTION_MS = 10_000;
@@ -44,7 +45,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const showToast = useCallback<ShowToast>((newToast) => {
     lastIdRef.current += 1;
     setToast({ ...newToast, id: lastIdRef.current });
-    AccessibilityInfo.announceForAccessibility(newToast.message);
+    announceMessage(newToast.message);
   }, []);
 
   useEffect(() => {

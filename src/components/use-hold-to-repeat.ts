@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 
 const REPEAT_DELAY_MS = 400;
 const REPEAT_INTERVAL_MS = 120;
@@ -24,13 +25,20 @@ export function useHoldToRepeat(onStep: () => void, isDisabled = false): HoldToR
   useEffect(() => {
     if (!isHeld) return;
     const timer = setInterval(() => onStepRef.current(), REPEAT_INTERVAL_MS);
-    return () => clearInterval(timer);
+    // An incoming call or an app switch can interrupt the touch without a release event.
+    const subscription = AppState.addEventListener('change', () => setIsHeld(false));
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
   }, [isHeld]);
 
   return {
     delayLongPress: REPEAT_DELAY_MS,
     onPress: () => onStep(),
     onLongPress: () => {
+      // The long-press timer fires even if the pressable was disabled after the touch began.
+      if (isDisabled) return;
       setIsHeld(true);
       onStep();
     },

@@ -21,15 +21,16 @@ export interface Point {
 
 /** Clockwise from 12 o'clock. The remaining quarter turn is the gap at the bottom. */
 export const DIAL_START_ANGLE_RAD = -0.75 * Math.PI;
+export const DIAL_SWEEP_RAD = 1.5 * Math.PI;
 /** Height divided by width. The dial ends below the knob, since the gap has no ticks. */
 export const DIAL_HEIGHT_RATIO = 0.88;
-export const DIAL_SWEEP_RAD = 1.5 * Math.PI;
 
 /** Fractions of the dial's radius. */
 const DEAD_ZONE_RADIUS = 0.25;
 const FULL_GAIN_RADIUS = 0.6;
-/** A larger rotation between two events is a crossing of the center or a second finger. */
-const MAX_EVENT_ANGLE_RAD = Math.PI / 4;
+
+/** A fraction of the range. More between two events is a second finger or a layout shift. */
+const MAX_EVENT_TRAVEL = 1 / 6;
 
 const SLOW_SPEED_PT_PER_S = 40;
 const FAST_SPEED_PT_PER_S = 240;
@@ -50,6 +51,17 @@ export function getDragGain(speedPtPerS: number): number {
   return SLOW_GAIN + (1 - SLOW_GAIN) * Math.max(0, Math.min(1, fraction));
 }
 
+function discardJump(travel: number): number {
+  'worklet';
+  return Math.abs(travel) <= MAX_EVENT_TRAVEL ? travel : 0;
+}
+
+/** The horizontal movement from `from` to `to`, as a fraction of `trackWidth`. */
+export function getFaderTravel(from: Point, to: Point, trackWidth: number): number {
+  'worklet';
+  return discardJump((to.x - from.x) / trackWidth);
+}
+
 /** The clockwise rotation from `from` to `to` about (`radius`, `radius`), as a fraction of the sweep. */
 export function getDialTravel(from: Point, to: Point, radius: number): number {
   'worklet';
@@ -59,10 +71,10 @@ export function getDialTravel(from: Point, to: Point, radius: number): number {
   const toY = to.y - radius;
   const distance = Math.min(Math.hypot(fromX, fromY), Math.hypot(toX, toY)) / radius;
   const angleRad = Math.atan2(fromX * toY - fromY * toX, fromX * toX + fromY * toY);
-  if (distance < DEAD_ZONE_RADIUS || Math.abs(angleRad) > MAX_EVENT_ANGLE_RAD) return 0;
+  if (distance < DEAD_ZONE_RADIUS) return 0;
   // Near the center a short movement spans a large angle.
   const gain = Math.min(1, (distance - DEAD_ZONE_RADIUS) / (FULL_GAIN_RADIUS - DEAD_ZONE_RADIUS));
-  return (angleRad * gain) / DIAL_SWEEP_RAD;
+  return discardJump(angleRad / DIAL_SWEEP_RAD) * gain;
 }
 
 /** Above `limitRaw`, an increase does nothing and a decrease goes to the limit. */

@@ -1,24 +1,7 @@
-import { useEffect, useState } from 'react';
 import type { ViewProps } from 'react-native';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import {
-  useDerivedValue,
-  useSharedValue,
-  withTiming,
-  type DerivedValue,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { durationsMs } from '../../theme/metrics';
 import { createAdjustableProps, type StepDirection } from '../adjustable';
-import {
-  advanceDrag,
-  getDragGain,
-  getVolumeFraction,
-  offsetVolume,
-  startDrag,
-  type Point,
-  type VolumeDrag,
-} from './drag-math';
+import { offsetVolume } from './drag-math';
+import { useVolumeDrag, type GetTravel, type VolumeGesture } from './use-volume-drag';
 import { formatSpokenState, type VolumeState } from './volume-appearance';
 
 export interface VolumeControlProps extends VolumeState {
@@ -33,55 +16,22 @@ export interface VolumeControlProps extends VolumeState {
   onLimit?: () => void;
 }
 
-interface VolumeControl {
-  /** The props' state, with the volume under the finger during a drag. */
+interface VolumeControl extends VolumeGesture {
+  /** The props' state, with the dragged volume during a drag. */
   state: VolumeState;
-  /** The indicator's position, from 0 to 1. */
-  levelFraction: DerivedValue<number>;
-  gesture: PanGesture;
   adjustableProps: ViewProps;
 }
 
-/**
- * The behavior that the dial and the fader share. `getTravel` is a worklet that converts a finger
- * movement to a fraction of the whole volume range.
- */
-export function useVolumeControl(
-  props: VolumeControlProps,
-  getTravel: (from: Point, to: Point) => number,
-): VolumeControl {
+/** The behavior that the dial and the fader share. */
+export function useVolumeControl(props: VolumeControlProps, getTravel: GetTravel): VolumeControl {
   const { label, volumeRaw, maxRaw, stepRaw, onChange, onStep, onLimit } = props;
   const isDisabled = props.isDisabled === true || volumeRaw === null;
   const limitRaw = props.canExceedLimit ? maxRaw : props.limitRaw;
-
-  const drag = useSharedValue<VolumeDrag | null>(null);
-  const lastPoint = useSharedValue<Point>({ x: 0, y: 0 });
-  const idleRaw = useSharedValue(volumeRaw ?? 0);
-  const levelFraction = useDerivedValue(() =>
-    getVolumeFraction(drag.get()?.positionRaw ?? idleRaw.get(), maxRaw),
-  );
-  const [draggedRaw, setDraggedRaw] = useState<number | null>(null);
-  const [finishedDragCount, setFinishedDragCount] = useState(0);
-
-  // Runs after each drag too, which returns the indicator if the owner did not accept the value.
-  useEffect(() => {
-    idleRaw.set(withTiming(volumeRaw ?? 0, { duration: durationsMs.fast }));
-  }, [idleRaw, volumeRaw, finishedDragCount]);
 
   function reportChange(newVolumeRaw: number): void {
     onChange(newVolumeRaw);
     if (newVolumeRaw === props.limitRaw) onLimit?.();
     else onStep?.();
-  }
-
-  function handleDragChange(newVolumeRaw: number): void {
-    setDraggedRaw(newVolumeRaw);
-    reportChange(newVolumeRaw);
-  }
-
-  function handleDragEnd(): void {
-    setDraggedRaw(null);
-    setFinishedDragCount((count) => count + 1);
   }
 
   function adjustVolume(direction: StepDirection): void {
@@ -91,40 +41,16 @@ export function useVolumeControl(
     else if (direction === 1) onLimit?.();
   }
 
-  // Gesture Handler replaces the callbacks of an active gesture on each render, so a limit that
-  // changes during a drag applies to its next event.
-  const gesture = Gesture.Pan()
-    .withTestId(label)
-    .enabled(!isDisabled)
-    .maxPointers(1)
-    .onStart(({ x, y }) => {
-      'worklet';
-      if (volumeRaw === null) return;
-      lastPoint.set({ x, y });
-      drag.set(startDrag(volumeRaw, limitRaw));
-    })
-    .onUpdate(({ x, y, velocityX, velocityY }) => {
-      'worklet';
-      const previousDrag = drag.get();
-      if (previousDrag === null || isDisabled) return;
-      const gain = getDragGain(Math.hypot(velocityX, velocityY));
-      const deltaRaw = getTravel(lastPoint.get(), { x, y }) * gain * maxRaw;
-      const nextDrag = advanceDrag(previousDrag, deltaRaw, { limitRaw, stepRaw });
-      lastPoint.set({ x, y });
-      drag.set(nextDrag);
-      if (nextDrag.volumeRaw !== previousDrag.volumeRaw) {
-        scheduleOnRN(handleDragChange, nextDrag.volumeRaw);
-      }
-    })
-    .onFinalize(() => {
-      'worklet';
-      const finishedDrag = drag.get();
-      if (finishedDrag === null) return;
-      idleRaw.set(finishedDrag.positionRaw);
-      drag.set(null);
-      scheduleOnRN(handleDragEnd);
-    });
-
+  const { gesture, levelFraction, draggedRaw } = useVolumeDrag({
+    testId: label,
+    volumeRaw: volumeRaw ?? 0,
+    maxRaw,
+    limitRaw,
+    stepRaw,
+    isDisabled,
+    getTravel,
+    onChange: reportChange,
+  });
   const state = {
     ...props,
     isDisabled,

@@ -3,6 +3,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { VolumeDial } from './volume-dial';
 import { VolumeFader } from './volume-fader';
 
+const FAST_VELOCITY = { velocityX: 500, velocityY: 0 };
+
 beforeEach(() => jest.useFakeTimers());
 
 function flushTimers() {
@@ -12,7 +14,7 @@ function flushTimers() {
 /** Calls one gesture callback; `fireGestureHandler` cannot pause in the middle of a drag. */
 async function sendGestureEvent(callbackName, event = {}) {
   act(() => {
-    getByGestureTestId('Volume').handlers[callbackName]({ velocityX: 500, velocityY: 0, ...event });
+    getByGestureTestId('Volume').handlers[callbackName]({ ...FAST_VELOCITY, ...event });
   });
   await flushTimers();
 }
@@ -120,8 +122,43 @@ describe.each([
   test('a late report does not replace the dragged volume', async () => {
     const { setProps } = renderControl();
     await dragUpward();
-    await setProps({ volumeRaw: 54 });
-    expect(screen.getByText('−17.5')).toBeOnTheScreen();
+    await sendGestureEvent('onUpdate', from);
+    await setProps({ volumeRaw: 62.5 });
+    expect(screen.getByText('−27.5')).toBeOnTheScreen();
+  });
+
+  test('shows a volume that another controller sets during a drag', async () => {
+    const { setProps } = renderControl();
+    await dragUpward();
+    await setProps({ volumeRaw: 20 });
+    expect(screen.getByText('−60.0')).toBeOnTheScreen();
+  });
+
+  test('continues a drag from a volume that another controller sets', async () => {
+    const { onChange, setProps } = renderControl();
+    await sendGestureEvent('onStart', from);
+    await setProps({ volumeRaw: 20 });
+    await sendGestureEvent('onUpdate', to);
+    expect(onChange.mock.calls).toEqual([[30]]);
+  });
+
+  test('starts a drag from the end of the previous one before React has rendered', async () => {
+    const { onChange } = renderControl({ volumeRaw: 20 });
+    const { onStart, onUpdate, onFinalize } = getByGestureTestId('Volume').handlers;
+    onStart(from);
+    onUpdate({ ...FAST_VELOCITY, ...to });
+    onFinalize();
+    onStart(from);
+    onUpdate({ ...FAST_VELOCITY, ...to });
+    await flushTimers();
+    expect(onChange.mock.calls).toEqual([[30], [40]]);
+  });
+
+  test('ignores a jump of the pointer to a second finger', async () => {
+    const { onChange } = renderControl({ volumeRaw: 20 });
+    await sendGestureEvent('onStart', from);
+    await sendGestureEvent('onUpdate', { x: 270, y: 150 });
+    expect(onChange).not.toHaveBeenCalled();
   });
 
   test('shows volumeRaw again when the drag ends', async () => {
@@ -143,6 +180,15 @@ describe.each([
     const { onChange, setProps } = renderControl();
     await sendGestureEvent('onStart', from);
     await setProps({ isDisabled: true });
+    await sendGestureEvent('onUpdate', to);
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  test('does not resume a drag after it is enabled again', async () => {
+    const { onChange, setProps } = renderControl();
+    await sendGestureEvent('onStart', from);
+    await setProps({ isDisabled: true });
+    await setProps({ isDisabled: false });
     await sendGestureEvent('onUpdate', to);
     expect(onChange).not.toHaveBeenCalled();
   });

@@ -7,7 +7,7 @@ import { applyOpacity } from '../../theme/colors';
 import { opacities, radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Text } from '../text';
-import { getVolumeFraction } from './drag-math';
+import { getFaderTravel, getVolumeFraction } from './drag-math';
 import { useVolumeControl, type VolumeControlProps } from './use-volume-control';
 import {
   formatLimitCaption,
@@ -62,7 +62,7 @@ export function VolumeFader({
   const [width, setWidth] = useState(DEFAULT_TRACK_WIDTH);
   const { state, levelFraction, gesture, adjustableProps } = useVolumeControl(props, (from, to) => {
     'worklet';
-    return (to.x - from.x) / width;
+    return getFaderTravel(from, to, width);
   });
   const fillStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (levelFraction.get() - 1) * width }],
@@ -79,13 +79,13 @@ export function VolumeFader({
       <View {...adjustableProps} style={[state.isDisabled && styles.disabled, style]}>
         {hasReadout && (
           <View style={styles.readout}>
-            <VolumeReadout {...state} size={variant} isDisabled={false} />
+            <VolumeReadout {...state} size={variant} isDisabled={false} isAccessible={false} />
           </View>
         )}
         <View
           aria-hidden
           onLayout={({ nativeEvent: { layout } }) => {
-            // A hidden screen reports a width of 0, which `getTravel` would divide by.
+            // A hidden screen reports a width of 0, which `getFaderTravel` would divide by.
             if (layout.width > 0) setWidth(layout.width);
           }}
           style={[

@@ -45,11 +45,14 @@ interface VolumeReadoutProps extends ReadoutState {
   size?: keyof typeof TEXT_VARIANTS;
   /** Follows the unit, for example "(70)". */
   suffix?: string;
+  /** False inside a control that speaks the volume, where TalkBack would focus both. */
+  isAccessible?: boolean;
 }
 
 export function VolumeReadout({
   size = 'medium',
   suffix,
+  isAccessible = true,
   ...state
 }: VolumeReadoutProps): ReactElement {
   const { valueText, unitText, color } = getReadoutContent(state);
@@ -59,7 +62,7 @@ export function VolumeReadout({
   const trailingText = [isUnitShown && unitText, suffix].filter(Boolean).join(' ');
   return (
     <View
-      accessible
+      accessible={isAccessible}
       aria-disabled={state.isDisabled}
       style={[styles.readout, state.isDisabled && styles.disabled]}
     >
