@@ -8,19 +8,28 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { listCapturedNames, readNativeText, readProjectFile } from './native-sources';
 
 const TILE_PERMISSION = 'android.permission.BIND_QUICK_SETTINGS_TILE';
+const MODULE_SOURCE_DIRECTORY = 'native/android/src/main';
+
+function readManifest(sourceDirectory: string): Promise<AndroidConfig.Manifest.AndroidManifest> {
+  const manifestPath = path.join(sourceDirectory, 'AndroidManifest.xml');
+  return AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
+}
+
+/** The attributes of each activity, service and receiver. */
+function listComponents({
+  manifest,
+}: AndroidConfig.Manifest.AndroidManifest): Record<string, string | undefined>[] {
+  const { activity = [], service = [], receiver = [] } = manifest.application?.[0] ?? {};
+  return [...activity, ...service, ...receiver].map((component) => ({ ...component.$ }));
+}
 
 export async function checkAndroidProject(context: TestContext, directory: string): Promise<void> {
   const sourceDirectory = path.join(directory, 'android/app/src/main');
-  const manifestPath = path.join(sourceDirectory, 'AndroidManifest.xml');
-  const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath);
+  const moduleDirectory = path.join(directory, MODULE_SOURCE_DIRECTORY);
+  const manifest = await readManifest(sourceDirectory);
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
-  const { activity = [], service = [], receiver = [] } = application;
-  const components = [...activity, ...service, ...receiver].map(
-    (component) => component.$ as Record<string, string | undefined>,
-  );
+  const moduleComponents = listComponents(await readManifest(moduleDirectory));
   const kotlin = readNativeText('.kt');
-  const readGradleFile = (filePath: string): string =>
-    readFileSync(path.join(directory, 'android', filePath), 'utf8');
 
   await context.test('Android: the manifest requests and blocks the expected permissions', () => {
     const permissions = (manifest.manifest['uses-permission'] ?? []).map(
@@ -45,7 +54,7 @@ export async function checkAndroidProject(context: TestContext, directory: strin
 
   await context.test('Android: another app can start only the main activity', () => {
     const accessByName = Object.fromEntries(
-      components.map((component) => [
+      [...listComponents(manifest), ...moduleComponents].map((component) => [
         component['android:name'] ?? '',
         component['android:permission'] ?? `exported=${component['android:exported']}`,
       ]),
@@ -54,6 +63,7 @@ export async function checkAndroidProject(context: TestContext, directory: strin
       '.MainActivity': 'exported=true',
       '.SceneShortcutActivity': 'exported=false',
       '.ActionTaskService': 'exported=false',
+      '.BackgroundTimeService': 'exported=false',
       '.widget.SceneGrid': 'exported=false',
       '.widget.Remote': 'exported=false',
       '.PowerTileService': TILE_PERMISSION,
@@ -74,34 +84,30 @@ export async function checkAndroidProject(context: TestContext, directory: strin
   });
 
   await context.test('Android: the manifest registers each service and activity in Kotlin', () => {
-    const registeredNames = components.map((component) => component['android:name']);
+    const registeredNames = moduleComponents.map((component) => component['android:name']);
     for (const className of listCapturedNames(kotlin, /^class (\w+(?:Service|Activity)) /gm)) {
       assert.ok(registeredNames.includes(`.${className}`), className);
     }
   });
 
   await context.test('Android: each widget provider stamps its requests', () => {
-    for (const { $ } of receiver) {
+    for (const { $ } of application.receiver ?? []) {
       const classPath = `java/app/avreceiverremote${$['android:name'].replaceAll('.', '/')}.java`;
       const source = readFileSync(path.join(sourceDirectory, classPath), 'utf8');
-      assert.match(source, /extends app\.avreceiverremote\.RequestWidgetProvider /);
+      assert.match(source, /extends app\.avreceiverremote\.integration\.RequestWidgetProvider /);
     }
   });
 
   await context.test('Android: every drawable of Kotlin and the manifest exists', () => {
-    const text = kotlin + readFileSync(manifestPath, 'utf8');
+    const text = kotlin + readProjectFile(`${MODULE_SOURCE_DIRECTORY}/AndroidManifest.xml`);
     for (const name of listCapturedNames(text, /(?:R\.drawable\.|@drawable\/)(\w+)/g)) {
-      assert.ok(existsSync(path.join(sourceDirectory, `res/drawable/${name}.xml`)), name);
+      assert.ok(existsSync(path.join(moduleDirectory, `res/drawable/${name}.xml`)), name);
     }
   });
 
-  await context.test('Android: Gradle compiles native/ and excludes the install referrer', () => {
+  await context.test('Android: Gradle excludes the install referrer', () => {
     assert.match(
-      readGradleFile('gradle.properties'),
-      /inlineModules\.watchedDirectories=\["native"\]/,
-    );
-    assert.match(
-      readGradleFile('app/build.gradle'),
+      readFileSync(path.join(directory, 'android/app/build.gradle'), 'utf8'),
       /exclude group: 'com\.android\.installreferrer'/,
     );
   });

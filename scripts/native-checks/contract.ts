@@ -14,6 +14,7 @@ const CONTRACT_FILES = [
   'src/domain/widget-request.ts',
   'src/domain/widget-snapshot.ts',
   'src/platform/widgets/system-integration.ts',
+  'src/platform/widgets/native-countdown.ts',
   'src/platform/widgets/ios-widgets.ts',
   'src/platform/widgets/android-widgets.ts',
 ];
@@ -25,6 +26,7 @@ const INTERFACE_BY_KOTLIN_VARIABLE: Record<string, string> = {
   buttons: 'WidgetButtons',
   countdown: 'NativeCountdown',
   request: 'WidgetRequest',
+  result: 'WidgetResult',
 };
 
 const JSON_TYPE_BY_KOTLIN_GETTER: Record<string, RegExp> = {
@@ -32,6 +34,7 @@ const JSON_TYPE_BY_KOTLIN_GETTER: Record<string, RegExp> = {
   getLong: /^number$/,
   getJSONArray: /\[\]$/,
   getJSONObject: /^[A-Z]\w+$/,
+  optJSONObject: /^[A-Z]\w+ \| null$/,
   isNull: / \| null$/,
   put: /./,
 };
@@ -129,7 +132,7 @@ export async function checkContract(context: TestContext): Promise<void> {
     assert.deepEqual(listCaptures(kotlin, /mapOf\("(\w+)" to \w+, "(\w+)" to [^,]+$/gm), expected);
   });
 
-  await context.test('each inline module has the functions of its interface', () => {
+  await context.test('each native module has the functions of its interface', () => {
     const functionPattern = /AsyncFunction(?:<.*>)?\("(\w+)"\)/g;
     const iosNames = listFieldNames('IosSystemIntegration').filter(
       (name) => name !== 'addListener',

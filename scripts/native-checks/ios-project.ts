@@ -40,10 +40,10 @@ export async function checkIosProject(context: TestContext, directory: string): 
     ]);
   });
 
-  await context.test('iOS: the app target compiles native/ and every shared file', () => {
+  await context.test('iOS: the app target compiles native/ios/ and every shared file', () => {
     const [nativeGroupId] = listCapturedNames(
       project,
-      /(\w+) (?:\/\* native \*\/ )?= \{[^=]+= PBXFileSystemSynchronizedRootGroup;[^/]+path = \.\.\/native;/g,
+      /(\w+) (?:\/\* ios \*\/ )?= \{[^=]+= PBXFileSystemSynchronizedRootGroup;[^;]*;[^;]*;[^;]*;\s+path = "?\.\.\/native\/ios"?;/g,
     );
     const appTargetPattern = /isa = PBXNativeTarget;([^}]+name = AVRemote;[^}]+)/g;
     assert.match(

@@ -15,7 +15,7 @@ export function readProjectFile(filePath: string): string {
 }
 
 export function listNativeSources(extension: '.swift' | '.kt'): NativeSource[] {
-  const filePaths = ['native', 'targets'].flatMap((directory) =>
+  const filePaths = ['native/android/src', 'native/ios', 'targets'].flatMap((directory) =>
     readdirSync(path.join(PROJECT_DIRECTORY, directory), { recursive: true, encoding: 'utf8' })
       .filter((filePath) => filePath.endsWith(extension))
       .map((filePath) => path.join(directory, filePath)),

@@ -9,12 +9,12 @@ const GRAMMARS = [
   {
     extension: '.swift',
     wasmPath: require.resolve('tree-sitter-wasms/out/tree-sitter-swift.wasm'),
-    brokenSamples: ['struct Sample {\n  let name: String\n', 'func run() { let = 1 }\n'],
+    invalidSamples: ['struct Sample {\n  let name: String\n', 'func run() { let = 1 }\n'],
   },
   {
     extension: '.kt',
     wasmPath: require.resolve('tree-sitter-wasms/out/tree-sitter-kotlin.wasm'),
-    brokenSamples: ['class Sample {\n  val name: String = ""\n', 'fun run() { val = 1 }\n'],
+    invalidSamples: ['class Sample {\n  val name: String = ""\n', 'fun run() { val = 1 }\n'],
   },
 ] as const;
 
@@ -32,11 +32,11 @@ function findErrorLine(parser: Parser, text: string): number | null {
 
 export async function checkSyntax(context: TestContext): Promise<void> {
   await Parser.init();
-  for (const { extension, wasmPath, brokenSamples } of GRAMMARS) {
+  for (const { extension, wasmPath, invalidSamples } of GRAMMARS) {
     const parser = new Parser().setLanguage(await Language.load(wasmPath));
 
-    await context.test(`the ${extension} grammar rejects broken samples`, () => {
-      for (const sample of brokenSamples) {
+    await context.test(`the ${extension} grammar rejects invalid samples`, () => {
+      for (const sample of invalidSamples) {
         assert.notEqual(findErrorLine(parser, sample), null, `no error in: ${sample}`);
       }
     });

@@ -1,8 +1,10 @@
 import { fetch } from 'expo/fetch';
+import { Platform } from 'react-native';
 
 import type { Services } from '../domain/services';
 import { createHttpRequester } from '../receiver/http/http-requester';
 import { copyText } from './clipboard';
+import { is24HourClock } from './clock-format';
 import { readDeviceInfo } from './device-info';
 import { createDiscovery } from './discovery';
 import { createFileSharing } from './file-sharing';
@@ -29,6 +31,8 @@ export function createPhoneServices(): Omit<Services, 'widgets' | 'countdown'> {
     fileSharing: createFileSharing(),
     haptics: createHaptics(),
     deviceInfo: readDeviceInfo(),
+    operatingSystem: Platform.OS === 'android' ? 'android' : 'ios',
+    is24HourClock,
     copyText,
     openSystemSettings,
   };

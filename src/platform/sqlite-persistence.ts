@@ -12,7 +12,7 @@ const CREATE_TABLE_SQL =
 const SELECT_CONTENT_SQL = 'SELECT content FROM store WHERE id = 1';
 const REPLACE_CONTENT_SQL = 'INSERT OR REPLACE INTO store (id, content) VALUES (1, ?)';
 
-/** No connection outlives its query, so a retry starts afresh and the file can be renamed. */
+/** No connection outlives its query, so a retry reopens the file and `archiveContent` can rename it. */
 async function runQuery<Result>(
   query: (database: SQLiteDatabase) => Promise<Result>,
 ): Promise<Result> {

@@ -26,7 +26,7 @@ export function openSocket({ host, port }: SocketAddress, handlers: SocketHandle
     handlers.onOpen();
   });
 
-  // On Android, destroy() can overtake a pending connect and is then a no-op, also when repeated.
+  // On Android, destroy() can execute before a pending connect and is then a no-op, also when repeated.
   // The leaked socket would occupy the receiver's only control connection, so a pending connect is
   // destroyed when it completes. The library itself destroys a socket that fails.
   const closeSocket = (): void => {

@@ -28,7 +28,7 @@ export function startWidgetPublisher(
 
   const publishIfChanged = async (): Promise<void> => {
     isPublishQueued = false;
-    // A store that has not loaded is empty, and its snapshot would wipe the widgets.
+    // A store that has not loaded is empty, and its snapshot would clear the widgets.
     if (storage.getState().status !== 'ready') return;
     if (lastResult && Date.now() - lastResult.finishedAt >= RESULT_LIFETIME_MS) lastResult = null;
     const snapshot = createWidgetSnapshot(store, lastResult);

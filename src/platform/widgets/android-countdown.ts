@@ -1,7 +1,7 @@
 import { AppState, PermissionsAndroid } from 'react-native';
 
 import type { Countdown, SleepCountdown } from '../../domain/services';
-import { logFailure } from './system-integration';
+import { logFailure } from './log-failure';
 
 /** Asks for the notification permission once per launch, when a timer runs in the open app. */
 export function addPermissionRequest(countdown: Countdown): Countdown {

@@ -9,13 +9,9 @@ import {
 import type { ActionResult } from '../../domain/action';
 import type { WidgetSnapshot } from '../../domain/widget-snapshot';
 import { addPermissionRequest } from './android-countdown';
-import {
-  createNativeCountdown,
-  logFailure,
-  type RequestHandler,
-  type SystemIntegration,
-  type WidgetPlatform,
-} from './system-integration';
+import { logFailure } from './log-failure';
+import { createNativeCountdown } from './native-countdown';
+import type { RequestHandler, SystemIntegration, WidgetPlatform } from './system-integration';
 
 export interface AndroidSystemIntegration extends SystemIntegration {
   loadSnapshot: () => Promise<string | null>;
@@ -32,6 +28,8 @@ export type AndroidWidgetRenderers = Record<
 
 /** The task that ActionTaskService.kt starts. */
 const REQUEST_TASK_NAME = 'ExecuteRequests';
+/** The task that BackgroundTimeService.kt starts. */
+const BACKGROUND_TIME_TASK_NAME = 'KeepTimersRunning';
 
 function showToast({ message }: ActionResult): void {
   ToastAndroid.show(message, ToastAndroid.LONG);
@@ -65,10 +63,12 @@ export function createAndroidWidgets(
       const requests = await nativeModule.claimRequests();
       return Promise.all(requests.map(({ requestJson }) => handleRequest(requestJson)));
     };
-    // A tile or shortcut has no display of its own.
+    // A launcher shortcut has no display of its own, and a tile has none before Android 10.
     AppRegistry.registerHeadlessTask(REQUEST_TASK_NAME, () => async () => {
       (await executeRequests()).forEach(showToast);
     });
+    // The promise never settles: the service's timeout ends the task.
+    AppRegistry.registerHeadlessTask(BACKGROUND_TIME_TASK_NAME, () => () => new Promise(() => {}));
     registerWidgetTaskHandler(async ({ widgetAction }) => {
       if (widgetAction !== 'WIDGET_CLICK') return drawSavedSnapshot();
       // No snapshot reports an unreadable store, and a small widget truncates a long message.

@@ -1,10 +1,6 @@
-import {
-  createNativeCountdown,
-  logFailure,
-  type RequestHandler,
-  type SystemIntegration,
-  type WidgetPlatform,
-} from './system-integration';
+import { logFailure } from './log-failure';
+import { createNativeCountdown } from './native-countdown';
+import type { RequestHandler, SystemIntegration, WidgetPlatform } from './system-integration';
 
 export interface IosSystemIntegration extends SystemIntegration {
   addListener: (eventName: 'onRequest', listener: () => void) => unknown;

@@ -38,13 +38,13 @@ function arrangeScenes(
   );
 }
 
-interface StatusProps {
+interface ReceiverStatusProps {
   receiverName: string;
   state: WidgetState | null;
   palette: WidgetPalette;
 }
 
-function Status({ receiverName, state, palette }: StatusProps): JSX.Element {
+function ReceiverStatus({ receiverName, state, palette }: ReceiverStatusProps): JSX.Element {
   const timeText = state === null ? 'Not connected yet' : `as of ${formatTime(state.updatedAt)}`;
   const label = [receiverName, state?.spokenText, timeText].filter(Boolean).join(', ');
   const secondaryStyle = { fontSize: 12, color: palette.textSecondary };
@@ -124,7 +124,7 @@ export function SceneGridWidget({ snapshot, appearance, size }: WidgetViewProps)
     <FlexWidget style={{ ...createFrameStyle(appearance), padding: PADDING }}>
       <FlexWidget style={{ width: 'match_parent', paddingHorizontal: 8, paddingVertical: 2 }}>
         {failureText === null ? (
-          <Status receiverName={receiver.name} state={state} palette={palette} />
+          <ReceiverStatus receiverName={receiver.name} state={state} palette={palette} />
         ) : (
           <FailureNotice text={failureText} maxLineCount={2} palette={palette} />
         )}

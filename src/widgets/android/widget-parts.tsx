@@ -46,7 +46,7 @@ export function createFrameStyle(appearance: Appearance): FlexWidgetStyle {
   };
 }
 
-/** Includes the weekday, because a widget can go for days without being redrawn. */
+/** Includes the weekday, because the interval between two redraws can be several days. */
 export function formatTime(epochMs: number): string {
   const options = { weekday: 'short', hour: 'numeric', minute: '2-digit' } as const;
   return new Date(epochMs).toLocaleString(undefined, options);
