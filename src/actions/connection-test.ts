@@ -18,6 +18,8 @@ export interface ConnectionTarget {
   port?: number;
   /** The name that discovery found. Without one, the receiver is asked for its own. */
   name?: string;
+  /** The model that discovery found, for a unit that does not describe itself. */
+  modelCode?: string | null;
   /** The demo is saved as soon as it is usable, and completes its probe on Home. */
   isDemo?: boolean;
 }
@@ -84,6 +86,7 @@ export async function testConnection(
   const getRemainingMs = (): number => startedAt + CONNECTION_TEST_TIMEOUT_MS - Date.now();
   const session = createScratchSession(network, createNewReceiver(target));
   const { client, record, recorder } = session;
+  recorder.recordAnnouncedModel(target.modelCode ?? '');
   let replyMs: number | undefined;
   client.subscribe(() => {
     if (client.getState().reportedKeys.size > 0) replyMs ??= Date.now() - startedAt;

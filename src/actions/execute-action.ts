@@ -72,7 +72,10 @@ async function runWhileConnected<Result>(
       const timeoutMs = Math.min(CONNECT_TIMEOUT_MS, expiresAt - Date.now());
       if (!(await session.waitUntilConnected(timeoutMs))) return getFailure();
     }
-    return await run();
+    const result = await run();
+    // The system may suspend the process as soon as an external request has its result.
+    if (isExternal) await session.volumeSupervisor.waitForPowerOnPolls();
+    return result;
   } finally {
     if (isExternal) session.recorder.recordLastKnownState();
     releaseLease();

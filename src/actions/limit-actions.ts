@@ -1,5 +1,6 @@
 import type { ActionResult } from '../domain/action';
 import { getNightModeSwitchPatch, isNightModeActive } from '../domain/night-mode';
+import { waitForState } from '../domain/observable';
 import type { Receiver } from '../domain/receiver';
 import { mapZones, ZONE_IDS } from '../domain/zones';
 import type { AppStore } from '../storage/app-store';
@@ -9,6 +10,9 @@ import { type ActionOf, createSuccess, createWarning } from './handlers/action-c
 import type { LimitAction } from './handlers/dispatch-action';
 import type { ReceiverSession } from './session/receiver-session';
 import type { EnforcementResult } from './session/volume-supervisor';
+
+/** How long Night Mode's result waits for the first reply of a receiver that it does not address. */
+const OTHER_RECEIVER_REPLY_TIMEOUT_MS = 600;
 
 export interface LimitActionContext {
   store: AppStore;
@@ -32,6 +36,20 @@ function describeEnforcement(
   );
 }
 
+/** Waits only for a receiver that answers. The attempt to reach any other continues. */
+async function enforceOtherLimits(
+  context: LimitActionContext,
+  session: ReceiverSession,
+): Promise<void> {
+  const enforcement = context.enforceLimits(session);
+  const answeringState = await waitForState(
+    session.client,
+    ({ reportedKeys }) => reportedKeys.size > 0,
+    OTHER_RECEIVER_REPLY_TIMEOUT_MS,
+  );
+  if (answeringState !== null) await enforcement;
+}
+
 /** Night Mode is one switch for all receivers; the result describes the addressed one. */
 async function setNightMode(context: LimitActionContext, isOn: boolean): Promise<ActionResult> {
   const { store, session, getSession, enforceLimits } = context;
@@ -41,7 +59,10 @@ async function setNightMode(context: LimitActionContext, isOn: boolean): Promise
   const otherSessions = listReceivers(store)
     .filter(({ id }) => id !== session.record.id)
     .map(getSession);
-  const [result] = await Promise.all([enforceLimits(session), ...otherSessions.map(enforceLimits)]);
+  const [result] = await Promise.all([
+    enforceLimits(session),
+    ...otherSessions.map((otherSession) => enforceOtherLimits(context, otherSession)),
+  ]);
   return describeEnforcement(session, result, 'Night Mode is on.');
 }
 

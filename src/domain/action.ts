@@ -54,4 +54,6 @@ export interface ActionResult {
   message: string;
   /** A success whose message the user should see, such as a scene with a missing input. */
   isWarning?: boolean;
+  /** A success that a newer action replaced, so its effect may be partial or absent. */
+  isSuperseded?: boolean;
 }

@@ -31,7 +31,7 @@ const DEFAULT_INPUT_NAMES = new Map([
   ['PHONO', 'Phono'],
   ['TUNER', 'Tuner'],
   ['HDRADIO', 'HD Radio'],
-  ['NET', 'HEOS Music'],
+  ['NET', 'Network'],
   ['BT', 'Bluetooth'],
   ['USB/IPOD', 'iPod/USB'],
   ['IPOD', 'iPod'],
@@ -79,6 +79,15 @@ export function isInputCode(text: string): boolean {
 /** Returns `code` itself where it is unknown or already readable, such as `CD`. */
 export function getDefaultInputName(code: string): string {
   return DEFAULT_INPUT_NAMES.get(code) ?? code;
+}
+
+/** No port 23 list names `NET`, which a unit with HEOS displays as "HEOS Music". */
+export function nameHeosInput(inputs: Input[]): Input[] {
+  return inputs.map((input) =>
+    input.code === 'NET' && input.displayName === getDefaultInputName('NET')
+      ? { ...input, displayName: 'HEOS Music' }
+      : input,
+  );
 }
 
 export function getInputName(inputs: readonly Input[], code: string): string {

@@ -13,11 +13,16 @@ export interface ChoiceSetting extends SettingBase {
   options: readonly { value: string; label: string }[];
 }
 
-export interface LevelSetting extends SettingBase {
-  type: 'level';
+interface LevelRange {
   min: number;
   max: number;
   step: number;
+}
+
+export interface LevelSetting extends SettingBase, LevelRange {
+  type: 'level';
+  /** Replaces the range on a CD receiver. */
+  cdRange?: LevelRange;
   /** The wire value that means 0. */
   wireOffset: number;
   isDecibels: boolean;
@@ -47,6 +52,9 @@ function defineGain(label: string, prefix: string, rangeDb: number, step: number
   const query = `${prefix}?`;
   return { type: 'level', label, prefix, query, ...range, wireOffset: 50, isDecibels: true };
 }
+
+/** Source: Denon CEOL control protocol. */
+const CD_TONE_RANGE = { min: -10, max: 10, step: 2 };
 
 /**
  * One entry gives a setting its query, parser, encoder and allowed values. A setting comes after
@@ -100,8 +108,8 @@ export const RECEIVER_SETTINGS = {
     isDecibels: false,
   },
   toneControl: defineSwitch('Tone control', 'PSTONE CTRL '),
-  bass: defineGain('Bass', 'PSBAS ', 6, 1),
-  treble: defineGain('Treble', 'PSTRE ', 6, 1),
+  bass: { ...defineGain('Bass', 'PSBAS ', 6, 1), cdRange: CD_TONE_RANGE },
+  treble: { ...defineGain('Treble', 'PSTRE ', 6, 1), cdRange: CD_TONE_RANGE },
   subwooferLevel: defineGain('Subwoofer level', 'PSSWL ', 12, 0.5),
   dialogEnhancer: defineChoice('Dialog enhancer', 'PSDEH ', [
     ['OFF', 'Off'],
@@ -140,9 +148,24 @@ export const SETTING_IDS = Object.keys(RECEIVER_SETTINGS) as SettingId[];
 /** The range of every channel trim, in dB. */
 export const CHANNEL_TRIM_RANGE = { min: -12, max: 12, step: 0.5 };
 
-export function isAllowedSettingValue(settingId: SettingId, value: SettingValue): boolean {
+export function getLevelRange(setting: LevelSetting, hasDbScale: boolean): LevelRange {
+  const { min, max, step } = hasDbScale ? setting : (setting.cdRange ?? setting);
+  return { min, max, step };
+}
+
+function isInRange(value: number, { min, max, step }: LevelRange): boolean {
+  return value >= min && value <= max && Number.isInteger(value / step);
+}
+
+/** Without `hasDbScale`, a value is allowed if either kind of receiver takes it. */
+export function isAllowedSettingValue(
+  settingId: SettingId,
+  value: SettingValue,
+  hasDbScale?: boolean,
+): boolean {
   const setting: SettingDefinition = RECEIVER_SETTINGS[settingId];
   if (setting.type === 'choice') return setting.options.some((option) => option.value === value);
   if (typeof value !== 'number') return false;
-  return value >= setting.min && value <= setting.max && Number.isInteger(value / setting.step);
+  const scales = hasDbScale === undefined ? [true, false] : [hasDbScale];
+  return scales.some((scale) => isInRange(value, getLevelRange(setting, scale)));
 }

@@ -6,20 +6,25 @@ import type { Change } from '../protocol/control/control-message';
 import { encodeChange } from '../protocol/control/encode-change';
 import { getChangeKey, getQuery } from '../protocol/control/queries';
 import { type CommandQueue, PRIORITY } from './command-queue';
-import { compareReport, getConfirmationKey, type Report } from './confirmation-rules';
+import {
+  compareReport,
+  getConfirmationKey,
+  isGroupChange,
+  type Report,
+} from './confirmation-rules';
 import {
   type ChangeOptions,
   type ChangeOutcome,
   type ChangeStatus,
+  createPendingChange,
   getPriority,
   isCancelledBy,
   isPowerOn,
+  isReversedBy,
   type PendingChange,
 } from './pending-change';
 import type { StateTracker } from './state-tracker';
 import type { VerificationPolicy } from './verification-policy';
-
-const MAX_EARLIER_WRITE_COUNT = 20;
 
 interface ChangeTrackerOptions {
   queue: CommandQueue;
@@ -85,50 +90,40 @@ export class ChangeTracker {
     return new Promise((resolve) => {
       options.signal?.addEventListener('abort', () => {
         const current = this.pendingByKey.get(key);
-        if (current?.resolve === resolve) this.settleChange(current, 'superseded');
+        if (current?.resolve === resolve) this.abortChange(current);
       });
       previous?.resolve({ status: 'superseded', change: previous.change });
       if (previous !== undefined && change.kind !== 'mute' && isEqual(previous.change, change)) {
-        // The same value is on its way. Repeating a group command would step to another mode.
+        // The same value is pending. Repeating a group command would step to another mode.
         Object.assign(previous, { options, resolve });
         return;
       }
-      const pending = this.createPendingChange(change, options, resolve, previous);
+      if (previous !== undefined) this.stopVerification(previous);
+      const pending = createPendingChange({ change, options, resolve }, previous);
       this.pendingByKey.set(key, pending);
       this.enqueueWrite(pending);
       this.options.onPendingChange();
     });
   }
 
-  private createPendingChange(
-    change: Change,
-    options: ChangeOptions,
-    resolve: PendingChange['resolve'],
-    previous: PendingChange | undefined,
-  ): PendingChange {
-    const earlierWrites = [...(previous?.earlierWrites ?? [])];
-    if (previous !== undefined) {
-      this.stopVerification(previous);
-      if (previous.firstWrittenAt !== null) earlierWrites.push(previous.change);
+  /** A written group command stays pending, so that a new request for it does not repeat it. */
+  private abortChange(pending: PendingChange): void {
+    if (pending.firstWrittenAt === null || !isGroupChange(pending.change)) {
+      this.settleChange(pending, 'superseded');
+      return;
     }
-    return {
-      change,
-      options,
-      resolve,
-      requestedAt: Date.now(),
-      firstWrittenAt: null,
-      lastWrittenAt: null,
-      wasQueried: false,
-      earlierWrites: earlierWrites.slice(-MAX_EARLIER_WRITE_COUNT),
-      previousSoundMode: null,
-    };
+    pending.options = { ...pending.options, shouldResend: false };
+    pending.resolve({ status: 'superseded', change: pending.change });
   }
 
   private enqueueWrite(pending: PendingChange): void {
-    this.options.queue.enqueueEntry({
+    const { queue, stateTracker } = this.options;
+    // A later power-on must not overtake `PWSTANDBY`, which would turn its zone off again.
+    const isBeforeHold = pending.change.kind === 'unitPower' && !queue.isHolding();
+    queue.enqueueEntry({
       key: getChangeKey(pending.change),
       priority: getPriority(pending.change),
-      isHoldable: !this.options.stateTracker.isWakingChange(pending.change),
+      isHoldable: !isBeforeHold && !stateTracker.isWakingChange(pending.change),
       write: () => this.writeChange(pending),
     });
   }
@@ -154,6 +149,7 @@ export class ChangeTracker {
 
     if (pending.firstWrittenAt === null) {
       pending.firstWrittenAt = pending.lastWrittenAt;
+      pending.wasInEffect = this.options.stateTracker.isInEffect(change);
       this.options.onFirstWrite(change);
       const timeoutMs = this.options.policy.getTimeoutMs(pending);
       pending.deadlineTimer = setTimeout(
@@ -167,6 +163,9 @@ export class ChangeTracker {
         { kind: 'mute', zone: change.zone, isMuted: true },
         { shouldResend: true },
       );
+    }
+    for (const olderPending of this.listPendingChanges()) {
+      if (isReversedBy(olderPending, pending)) this.settleChange(olderPending, 'superseded');
     }
     if (!isEqual(change, requestedChange)) this.options.onPendingChange();
     return true;
@@ -182,7 +181,10 @@ export class ChangeTracker {
   /** An input command would turn the zone on, at a volume that nothing checks. */
   private isInputOfStandbyZone(change: Change): boolean {
     if (change.kind !== 'input') return false;
-    const isTurningOn = this.listPendingChanges().some((pending) => isPowerOn(pending.change));
+    const isTurningOn = this.listPendingChanges().some(
+      ({ change: other }) =>
+        isPowerOn(other) && ('zone' in other ? other.zone : 'main') === change.zone,
+    );
     return !isTurningOn && this.options.stateTracker.state.zones[change.zone].power === false;
   }
 
@@ -217,6 +219,8 @@ export class ChangeTracker {
     if (pending.lastWrittenAt === null || (earlierIndex !== -1 && !pending.wasQueried)) return;
 
     if (verdict === 'confirms') {
+      if (this.options.policy.isReportInconclusive(pending)) return;
+      this.options.policy.recordConfirmation(pending);
       this.options.stateTracker.recordConfirmation(pending.change, pending.lastWrittenAt);
       this.settleChange(pending, 'confirmed');
     } else if (this.options.policy.shouldResend(pending)) {

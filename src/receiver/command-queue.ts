@@ -42,6 +42,10 @@ export class CommandQueue {
     this.holdEndsAt = performance.now() + durationMs;
   }
 
+  isHolding(): boolean {
+    return performance.now() < this.holdEndsAt;
+  }
+
   clearEntries(): void {
     this.entries.clear();
     this.holdEndsAt = 0;
@@ -49,7 +53,7 @@ export class CommandQueue {
   }
 
   private findNextEntry(): QueueEntry | null {
-    const isHolding = performance.now() < this.holdEndsAt;
+    const isHolding = this.isHolding();
     let nextEntry: QueueEntry | null = null;
     for (const entry of this.entries.values()) {
       if (isHolding && entry.isHoldable) continue;

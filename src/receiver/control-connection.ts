@@ -11,6 +11,8 @@ import type { Transport, TransportHandlers, TransportKind } from './transport';
 
 const FIRST_REPLY_TIMEOUT_MS = 3_000;
 const DESCRIPTION_TIMEOUT_MS = 3_000;
+/** A unit that accepts one client frees port 23 shortly after the previous socket has closed. */
+const REFUSED_PORT_RETRY_DELAYS_MS = [50, 150];
 
 /** Over HTTP the heartbeat is the state poll, and a receiver's web server is slow. */
 const HEARTBEAT_TIMINGS: Record<TransportKind, HeartbeatTiming> = {
@@ -51,6 +53,8 @@ export class ControlConnection {
   private heartbeat: Heartbeat | null = null;
   private portWatcher: ControlPortWatcher | null = null;
   private firstReplyTimer: ReturnType<typeof setTimeout> | undefined;
+  private portRetryTimer: ReturnType<typeof setTimeout> | undefined;
+  private portRefusalCount = 0;
   private phase: 'awaitingReply' | 'answering' | 'silent' = 'awaitingReply';
   private isIdentityPending: boolean;
 
@@ -99,6 +103,7 @@ export class ControlConnection {
   }
 
   private closeTransport(): void {
+    clearTimeout(this.portRetryTimer);
     clearTimeout(this.firstReplyTimer);
     this.heartbeat?.stop();
     this.portWatcher?.stop();
@@ -170,11 +175,22 @@ export class ControlConnection {
     const isControlPortUnusable = this.phase === 'awaitingReply' && this.transport?.kind === 'tcp';
     const isHttpUnusable = this.phase === 'awaitingReply' && this.transport?.kind === 'http';
     this.closeTransport();
-    if (isControlPortUnusable) {
-      void this.fallBackToHttp(reason === 'unreachable' ? 'unreachable' : 'busy');
-    } else {
-      this.failConnection(isHttpUnusable ? 'busy' : 'unreachable');
+    if (!isControlPortUnusable) this.failConnection(isHttpUnusable ? 'busy' : 'unreachable');
+    else if (reason === 'unreachable') void this.fallBackToHttp('unreachable');
+    else this.handlePortRefusal();
+  }
+
+  private handlePortRefusal(): void {
+    const delayMs = REFUSED_PORT_RETRY_DELAYS_MS[this.portRefusalCount];
+    this.portRefusalCount += 1;
+    if (delayMs === undefined) {
+      void this.fallBackToHttp('busy');
+      return;
     }
+    this.portRetryTimer = setTimeout(
+      () => this.openTransport((handlers) => this.openControlPort(handlers)),
+      delayMs,
+    );
   }
 
   private async fallBackToHttp(failureWithoutHttp: ConnectionFailure): Promise<void> {

@@ -11,6 +11,8 @@ export type PowerOnPhase = 'holding' | 'verifying' | 'ended';
 /** Follows the period after power-on in which a receiver ignores commands. */
 export class PowerOnDelay {
   phase: PowerOnPhase = 'ended';
+  /** False from power-on until a command has had an effect or the window has ended. */
+  isAcceptingCommands = true;
   private timers: ReturnType<typeof setTimeout>[] = [];
 
   constructor(
@@ -21,6 +23,7 @@ export class PowerOnDelay {
   start(): void {
     this.stop();
     this.phase = 'holding';
+    this.isAcceptingCommands = false;
     this.queue.holdEntries(HOLD_MS);
     this.timers = [
       setTimeout(() => this.enterPhase('verifying'), HOLD_MS),
@@ -31,10 +34,16 @@ export class PowerOnDelay {
   stop(): void {
     this.timers.forEach(clearTimeout);
     this.phase = 'ended';
+    this.isAcceptingCommands = true;
+  }
+
+  recordAcceptedCommand(): void {
+    if (this.phase === 'verifying') this.isAcceptingCommands = true;
   }
 
   private enterPhase(phase: PowerOnPhase): void {
     this.phase = phase;
+    this.isAcceptingCommands ||= phase === 'ended';
     this.onPhaseEnd(phase);
   }
 }

@@ -73,6 +73,7 @@ interface ProberOptions {
 export class Prober {
   stage: ProbeStage = 'started';
   private readonly answeredKeys = new Set<StateKey>();
+  private readonly queueKeys = new Set<string>();
   private timers: ReturnType<typeof setTimeout>[] = [];
 
   constructor(private readonly options: ProberOptions) {}
@@ -106,7 +107,9 @@ export class Prober {
     this.answeredKeys.add(key);
   }
 
+  /** Also removes the queued queries, so that the next probe keeps its order. */
   stopProbe(): void {
+    this.queueKeys.forEach((key) => this.options.queue.removeEntry(key));
     this.timers.forEach(clearTimeout);
     this.timers = [];
   }
@@ -121,6 +124,7 @@ export class Prober {
   }
 
   private enqueueEntry(key: string, write: () => boolean): void {
+    this.queueKeys.add(key);
     this.options.queue.enqueueEntry({ key, priority: PRIORITY.probe, isHoldable: true, write });
   }
 

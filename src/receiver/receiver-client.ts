@@ -151,10 +151,18 @@ export class ReceiverClient implements Observable<ClientState> {
     return this.stateTracker.hasSoundModeGroupReports();
   }
 
-  /** Whether the receiver has reported this value, and no other one is pending. */
+  /** False while a receiver that is turning on may still ignore commands. */
+  isAcceptingCommands(): boolean {
+    return this.powerOnDelay.isAcceptingCommands;
+  }
+
+  /** Whether the receiver has reported this value, and no pending change alters it. */
   isInEffect(change: Change): boolean {
-    const isPending = this.getState().pendingKeys.includes(getChangeKey(change));
-    return !isPending && this.stateTracker.isInEffect(change);
+    const { pendingKeys, displayed } = this.getState();
+    if (pendingKeys.includes(getChangeKey(change))) return false;
+    const isDisplayed =
+      this.stateTracker.predictChange(displayed, change, Date.now()) === displayed;
+    return isDisplayed && this.stateTracker.isInEffect(change);
   }
 
   private isOverHttp(): boolean {
@@ -222,6 +230,10 @@ export class ReceiverClient implements Observable<ClientState> {
   private handleFirstWrite(change: Change): void {
     this.stateTracker.recordWrite(change);
     this.supervisor.connection?.allowStall(getStallMs(change));
+    // A volume command cancels mute even when it changes nothing else, possibly without a report.
+    if (change.kind === 'volume') {
+      this.refreshReportedValues(listDependentKeys(change, this.stateTracker.state));
+    }
     // The delay started with the request, to hold other commands. It counts from the write.
     if (this.stateTracker.isWakingChange(change)) this.startPowerOnDelay();
   }

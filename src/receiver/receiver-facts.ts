@@ -1,5 +1,5 @@
 import type { DeviceDescription } from '../domain/device-description';
-import { findCategory } from '../domain/profiles/model-name';
+import { findCategory, getModelCode } from '../domain/profiles/model-name';
 import { findProfile, getProfile, type Profile } from '../domain/profiles/profile';
 import type { Capabilities, Receiver } from '../domain/receiver';
 import { SETTING_IDS } from '../domain/receiver-settings';
@@ -124,6 +124,13 @@ export function applyDescription(receiver: Receiver, description: DeviceDescript
   }
   if (modelCode !== null) result = applyModel(result, modelCode, zoneCount);
   return result.profileId === null ? result : applyDescribedSoundFeatures(result, description);
+}
+
+/** Some units announce the name of their network module, which is not a model. */
+export function applyAnnouncedModel(receiver: Receiver, modelName: string): Receiver {
+  return findCategory(modelName) === null
+    ? receiver
+    : applyReportedModel(receiver, getModelCode(modelName));
 }
 
 /** `VIALL` spells the model without its hyphen, so the profile's spelling is preferred. */

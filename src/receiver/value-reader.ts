@@ -2,6 +2,9 @@ import { getQuery, type StateKey } from '../protocol/control/queries';
 import { type CommandQueue, PRIORITY } from './command-queue';
 import { RESEND_INTERVAL_MS, RESEND_TIMEOUT_MS } from './verification-policy';
 
+/** For a value that a unit may never report, such as the mute of a stereo receiver's Zone 2. */
+export const OPTIONAL_READ_TIMEOUT_MS = 700;
+
 interface PendingRead {
   result: Promise<boolean>;
   resolve: (isReported: boolean) => void;

@@ -7,20 +7,20 @@ const QUERY_DELAY_MS = 1_000;
 const REVERT_DELAY_MS = 2_000;
 export const RESEND_INTERVAL_MS = 300;
 export const RESEND_TIMEOUT_MS = 6_000;
-/** The HTTP status can lag this long, so an unchanged mode before then proves nothing. */
+/** The HTTP status can lag this long, so an unchanged value before then proves nothing. */
 const HTTP_LAG_MS = 3_000;
 
 function getMsSinceWrite({ lastWrittenAt }: PendingChange): number {
   return Date.now() - (lastWrittenAt ?? Date.now());
 }
 
-/** A mode change is slow, and a repeated group command steps on, so it is resent later. */
+/** A mode change is slow, and a repeated group command selects the next mode, so it is resent later. */
 function getResendDelayMs({ change }: PendingChange): number {
   return change.kind === 'soundModeCommand' ? QUERY_DELAY_MS : RESEND_INTERVAL_MS;
 }
 
 /**
- * When a written change is queried, resent and given up. A plain change is queried after 1 s and
+ * When a written change is queried, resent and failed. A plain change is queried after 1 s and
  * reverted after 2 s. A scene step, and any change after power-on, is polled and resent for 6 s.
  */
 export class VerificationPolicy {
@@ -31,7 +31,9 @@ export class VerificationPolicy {
   ) {}
 
   getTimeoutMs(pending: PendingChange): number {
-    return this.isPolled(pending) ? RESEND_TIMEOUT_MS : REVERT_DELAY_MS;
+    if (!this.isPolled(pending)) return REVERT_DELAY_MS;
+    const isResentOverHttp = this.isOverHttp() && this.isResendable(pending);
+    return RESEND_TIMEOUT_MS + (isResentOverHttp ? HTTP_LAG_MS : 0);
   }
 
   getFirstQueryDelayMs(pending: PendingChange): number {
@@ -51,8 +53,26 @@ export class VerificationPolicy {
 
   /** Asked when a report shows that the old value stands. */
   shouldResend(pending: PendingChange): boolean {
-    const isDue = pending.wasQueried && getMsSinceWrite(pending) >= getResendDelayMs(pending);
-    return isDue && this.isResendable(pending);
+    const isLagging = this.isOverHttp() && this.powerOnDelay.isAcceptingCommands;
+    const delayMs = isLagging ? HTTP_LAG_MS : getResendDelayMs(pending);
+    return pending.wasQueried && getMsSinceWrite(pending) >= delayMs && this.isResendable(pending);
+  }
+
+  /**
+   * Whether a matching report may predate an earlier write that `pending` reverses. The HTTP status
+   * lags, and some units report standby until they have finished turning on.
+   */
+  isReportInconclusive(pending: PendingChange): boolean {
+    if (!pending.wasInEffect || pending.earlierWrites.length === 0) return false;
+    if (this.isOverHttp() && getMsSinceWrite(pending) < HTTP_LAG_MS) return true;
+    return pending.earlierWrites.some(isPowerOn) && !this.powerOnDelay.isAcceptingCommands;
+  }
+
+  /** Power-on can itself change the mode and cancel mute, so those confirmations prove nothing. */
+  recordConfirmation({ change, wasInEffect }: PendingChange): void {
+    const isProof =
+      change.kind === 'mute' ? change.isMuted : ['volume', 'input'].includes(change.kind);
+    if (isProof && !wasInEffect) this.powerOnDelay.recordAcceptedCommand();
   }
 
   getConfirmationContext(pending: PendingChange): ConfirmationContext {
@@ -61,7 +81,7 @@ export class VerificationPolicy {
       previousSoundMode: pending.previousSoundMode,
       isCommandSurelyApplied: this.isOverHttp()
         ? getMsSinceWrite(pending) >= HTTP_LAG_MS
-        : !pending.wasQueried || this.powerOnDelay.phase === 'ended',
+        : !pending.wasQueried || this.powerOnDelay.isAcceptingCommands,
     };
   }
 

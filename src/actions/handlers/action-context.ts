@@ -2,6 +2,7 @@ import type { Action, ActionResult } from '../../domain/action';
 import { getZoneName } from '../../domain/zone-names';
 import type { ZoneId } from '../../domain/zones';
 import type { Change } from '../../protocol/control/control-message';
+import type { StateKey } from '../../protocol/control/queries';
 import type { ChangeOutcome, ChangeStatus } from '../../receiver/pending-change';
 import type { ReceiverSession } from '../session/receiver-session';
 
@@ -47,7 +48,7 @@ export function describeStatus(
     case 'confirmed':
       return createSuccess(successMessage);
     case 'superseded':
-      return createSuccess('Replaced by a newer change.');
+      return { ...createSuccess('Replaced by a newer change.'), isSuperseded: true };
     case 'unconfirmed':
       return createFailure(`${name} didn’t change ${subject}. Try again.`);
     case 'disconnected':
@@ -57,17 +58,27 @@ export function describeStatus(
   }
 }
 
-/** The failure of a query that got no reply. */
-export function describeUnansweredRead(context: ActionContext, subject: string): ActionResult {
-  const status = context.session.client.isConnected() ? 'unconfirmed' : 'disconnected';
-  return describeStatus(context, status, subject, '');
+/** Queries the value that a relative action starts from. Null when the action can continue. */
+export function readStartingValue(
+  context: ActionContext,
+  key: StateKey,
+  subject: string,
+): Promise<ActionResult | null> {
+  const { client, waitingRequests } = context.session;
+  return waitingRequests.runRequest(key, async (signal) => {
+    const isReported = await client.readValue(key);
+    if (signal.aborted) return describeStatus(context, 'superseded', subject, '');
+    if (isReported) return null;
+    const status = client.isConnected() ? 'unconfirmed' : 'disconnected';
+    return describeStatus(context, status, subject, '');
+  });
 }
 
 export function applyUserChange(
   { session, expiresAt }: ActionContext,
   change: Change,
 ): Promise<ChangeOutcome> {
-  session.sequenceRunner.yieldToChange(change);
+  session.yieldToChange(change);
   return session.client.applyChange(change, { expiresAt });
 }
 

@@ -7,11 +7,17 @@ import {
   type ActionContext,
   applyUserChange,
   createFailure,
+  createWarning,
   describeAmbiguousName,
   describeStatus,
-  describeUnansweredRead,
   describeZone,
+  readStartingValue,
 } from './action-context';
+
+function addVolumeWarning(result: ActionResult, isVolumeUnverified: boolean): ActionResult {
+  if (!result.isSuccess || result.isSuperseded || !isVolumeUnverified) return result;
+  return createWarning(`${result.message} Its volume couldn’t be checked against your limit.`);
+}
 
 export async function setPower(
   context: ActionContext,
@@ -19,19 +25,27 @@ export async function setPower(
   isOn: boolean,
 ): Promise<ActionResult> {
   const { session, expiresAt } = context;
-  const status = isOn
-    ? await turnZoneOn(session, zone, { expiresAt })
-    : (await applyUserChange(context, createPowerChange(session, zone, false))).status;
+  const change = createPowerChange(session, zone, isOn);
   const message = `${describeZone(context, zone)} is ${isOn ? 'on' : 'off'}.`;
-  return describeStatus(context, status, 'the power', message);
+  if (!isOn) {
+    const { status } = await applyUserChange(context, change);
+    return describeStatus(context, status, 'the power', message);
+  }
+  session.yieldToChange(change);
+  const { status, isVolumeUnverified } = await turnZoneOn(session, zone, { expiresAt });
+  return addVolumeWarning(
+    describeStatus(context, status, 'the power', message),
+    isVolumeUnverified,
+  );
 }
 
 export async function togglePower(context: ActionContext, zone: ZoneId): Promise<ActionResult> {
   const { client } = context.session;
   const key = getStateKey(createPowerChange(context.session, zone, true));
-  if (!client.isReported(key) && !(await client.readValue(key))) {
-    return describeUnansweredRead(context, 'the power');
-  }
+  const readResult = client.isReported(key)
+    ? null
+    : await readStartingValue(context, key, 'the power');
+  if (readResult !== null) return readResult;
   return setPower(context, zone, client.getState().displayed.zones[zone].power !== true);
 }
 
@@ -50,12 +64,13 @@ export async function selectInput(
   if (zone === 'main' && inputCode === FOLLOW_MAIN_INPUT_CODE) {
     return createFailure('Only Zone 2 and Zone 3 can follow the main zone.');
   }
-  const [, { status }] = await Promise.all([
+  const [{ isVolumeUnverified }, { status }] = await Promise.all([
     turnZoneOn(session, zone, { expiresAt }),
     applyUserChange(context, { kind: 'input', zone, inputCode }),
   ]);
   const inputName = getInputName(session.record.listInputs(), inputCode);
-  return describeStatus(context, status, 'the input', `Switched to ${inputName}.`);
+  const result = describeStatus(context, status, 'the input', `Switched to ${inputName}.`);
+  return addVolumeWarning(result, isVolumeUnverified);
 }
 
 export async function selectInputByName(

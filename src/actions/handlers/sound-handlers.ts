@@ -1,15 +1,11 @@
 import type { ActionResult } from '../../domain/action';
 import { CHANNEL_LABELS } from '../../domain/channels';
-import { RECEIVER_SETTINGS } from '../../domain/receiver-settings';
+import { isAllowedSettingValue, RECEIVER_SETTINGS } from '../../domain/receiver-settings';
 import { getSettingBlockReason, getTrimBlockReason } from '../../domain/setting-blockers';
 import type { SoundSnapshot } from '../../domain/sound-favorite';
-import {
-  getCommandOfGroup,
-  getGroupOfCommand,
-  getSoundModeCommandLabel,
-} from '../../domain/sound-modes';
+import { getSoundModeCommandLabel } from '../../domain/sound-modes';
 import { getSoundFavorite } from '../../storage/sound-favorites';
-import { applySoundMode, sendSoundMode } from '../sequences/apply-sound-mode';
+import { applyModeSelection } from '../sequences/apply-sound-mode';
 import { listSoundSteps } from '../sequences/sound-steps';
 import {
   type ActionContext,
@@ -26,24 +22,18 @@ import { ALL_ZONE_STEREO_NOTE, describeIncompleteSequence } from './scene-handle
 
 export async function selectSoundMode(
   context: ActionContext,
-  { soundMode: command, group }: ActionOf<'selectSoundMode'>,
+  action: ActionOf<'selectSoundMode'>,
 ): Promise<ActionResult> {
-  const { client, sequenceRunner } = context.session;
+  const { session, expiresAt } = context;
   const standbyFailure = checkMainZoneOn(context);
   if (standbyFailure !== null) return standbyFailure;
-  sequenceRunner.yieldToChange({ kind: 'soundModeCommand', command });
+  session.yieldToChange({ kind: 'soundModeCommand', command: action.soundMode });
 
-  const { isAllZoneStereo, soundModeGroup } = client.getState().displayed;
-  const options = { expiresAt: context.expiresAt };
-  const groupCommand =
-    group === undefined || group === soundModeGroup ? null : getCommandOfGroup(group);
-  let status =
-    groupCommand === null ? 'confirmed' : await applySoundMode(client, groupCommand, options);
-  if (status === 'confirmed') {
-    const selectMode = getGroupOfCommand(command) === null ? sendSoundMode : applySoundMode;
-    status = await selectMode(client, command, options);
-  }
-  const message = `Switched to ${getSoundModeCommandLabel(command)}.`;
+  const { isAllZoneStereo } = session.client.getState().displayed;
+  const status = await session.waitingRequests.runRequest('soundMode', (signal) =>
+    applyModeSelection(session.client, action, { expiresAt, signal }),
+  );
+  const message = `Switched to ${getSoundModeCommandLabel(action.soundMode)}.`;
   if (status === 'confirmed' && isAllZoneStereo)
     return createWarning(`${message} ${ALL_ZONE_STEREO_NOTE}`);
   return describeStatus(context, status, 'the sound mode', message);
@@ -64,8 +54,12 @@ export async function setSetting(
   const { displayed } = context.session.client.getState();
   const failure = checkAdjustable(context, getSettingBlockReason(settingId, displayed));
   if (failure !== null) return failure;
-  const { status } = await applyUserChange(context, { kind: 'setting', settingId, value });
   const { label } = RECEIVER_SETTINGS[settingId];
+  const { name, capabilities } = context.session.record.getReceiver();
+  if (!isAllowedSettingValue(settingId, value, capabilities.hasDbScale)) {
+    return createFailure(`${name} can’t set ${label} to ${value}.`);
+  }
+  const { status } = await applyUserChange(context, { kind: 'setting', settingId, value });
   return describeStatus(context, status, label, `${label} is set.`);
 }
 

@@ -8,8 +8,8 @@ import {
   createFailure,
   createSuccess,
   describeStatus,
-  describeUnansweredRead,
   describeZone,
+  readStartingValue,
 } from './action-context';
 
 const LIMIT_DESCRIPTIONS: Record<VolumeLimitSource, string> = {
@@ -68,8 +68,8 @@ export async function stepVolume(
   const standbyFailure = checkMainZoneOn(context, zone);
   if (standbyFailure !== null) return standbyFailure;
   const isCurrent = client.isReported(key) && !client.getState().isTurningOn;
-  if (!isCurrent && !(await client.readValue(key)))
-    return describeUnansweredRead(context, 'the volume');
+  const readResult = isCurrent ? null : await readStartingValue(context, key, 'the volume');
+  if (readResult !== null) return readResult;
 
   const currentRaw = client.getState().displayed.zones[zone].volumeRaw ?? 0;
   const { limitRaw, stepRaw, source } = record.getVolumeLimit(zone);
@@ -104,7 +104,7 @@ export async function toggleMute(context: ActionContext, zone: ZoneId): Promise<
   const key = `${zone}.mute` as const;
   const standbyFailure = checkMainZoneOn(context, zone);
   if (standbyFailure !== null) return standbyFailure;
-  if (!client.isReported(key) && !(await client.readValue(key)))
-    return describeUnansweredRead(context, 'mute');
+  const readResult = client.isReported(key) ? null : await readStartingValue(context, key, 'mute');
+  if (readResult !== null) return readResult;
   return setMute(context, zone, client.getState().displayed.zones[zone].mute !== true);
 }

@@ -16,12 +16,17 @@ export async function turnZoneOn(
   session: ReceiverSession,
   zone: ZoneId,
   options: ChangeOptions,
-): Promise<ChangeStatus> {
+): Promise<{ status: ChangeStatus; isVolumeUnverified: boolean }> {
   const { client, volumeSupervisor } = session;
   const change = createPowerChange(session, zone, true);
-  if (client.isInEffect(change)) return 'confirmed';
-  volumeSupervisor.watchPowerOn(zone);
+  if (client.isInEffect(change)) return { status: 'confirmed', isVolumeUnverified: false };
+  if (client.isConnected()) volumeSupervisor.watchPowerOn(zone);
   const { status } = await client.applyChange(change, options);
-  if (status === 'confirmed') await volumeSupervisor.enforceLimit(zone);
-  return status;
+  if (status !== 'confirmed') return { status, isVolumeUnverified: false };
+  // The report of the power can be seconds late, so the window restarts with it.
+  if (client.isConnected()) volumeSupervisor.watchPowerOn(zone);
+  return {
+    status,
+    isVolumeUnverified: (await volumeSupervisor.enforceLimit(zone)) === 'unverified',
+  };
 }

@@ -2,6 +2,7 @@ import type { Scene } from '../../domain/scene';
 import { isInputMissing } from '../../domain/scene-warnings';
 import { clampVolume } from '../../domain/volume';
 import { ZONE_LABELS, type ZoneId } from '../../domain/zones';
+import { OPTIONAL_READ_TIMEOUT_MS } from '../../receiver/value-reader';
 import { getSoundFavorite } from '../../storage/sound-favorites';
 import type { ReceiverSession } from '../session/receiver-session';
 import { turnZoneOn } from './apply-power';
@@ -30,7 +31,11 @@ function listZoneSteps(session: ReceiverSession, target: ZoneTarget): Step[] {
   const powerStep: Step = {
     label: getLabel('power'),
     changeKey: `${zone}.power`,
-    runStep: (options) => turnZoneOn(session, zone, options),
+    runStep: async ({ signal, ...options }) => {
+      // The change that cancels a scene needs the main zone on too.
+      const powerOptions = zone === 'main' ? options : { ...options, signal };
+      return (await turnZoneOn(session, zone, powerOptions)).status;
+    },
   };
   const inputSteps =
     inputCode === null
@@ -42,6 +47,16 @@ function listZoneSteps(session: ReceiverSession, target: ZoneTarget): Step[] {
   const getCurrentRaw = (): number => client.getState().displayed.zones[zone].volumeRaw ?? Infinity;
   const createVolumeStep = (isApplicable: () => boolean): Step =>
     createChangeStep(client, getLabel('volume'), { kind: 'volume', zone, volumeRaw }, isApplicable);
+  const targetVolumeStep = createVolumeStep(() => getTargetRaw() !== getCurrentRaw());
+  const finalVolumeStep: Step = {
+    ...targetVolumeStep,
+    runStep: async (options) => {
+      // The power-on level can be set late and without a report, so a match is queried first.
+      const isMatch = getTargetRaw() === getCurrentRaw();
+      if (isMatch) await client.readValue(`${zone}.volume`, OPTIONAL_READ_TIMEOUT_MS);
+      return targetVolumeStep.runStep(options);
+    },
+  };
   const isMuted = (): boolean => client.getState().displayed.zones[zone].mute === true;
   return [
     powerStep,
@@ -49,7 +64,7 @@ function listZoneSteps(session: ReceiverSession, target: ZoneTarget): Step[] {
     createVolumeStep(() => getTargetRaw() < getCurrentRaw()),
     ...inputSteps,
     ...target.soundSteps,
-    createVolumeStep(() => getTargetRaw() !== getCurrentRaw()),
+    finalVolumeStep,
     // A volume command cancels mute, so a scene whose volume was already set does the same.
     createChangeStep(client, getLabel('mute'), { kind: 'mute', zone, isMuted: false }, isMuted),
   ];

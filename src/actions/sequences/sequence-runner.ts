@@ -1,7 +1,13 @@
 import { ObservableValue } from '../../domain/observable';
 import type { Change } from '../../protocol/control/control-message';
 import { getChangeKey } from '../../protocol/control/queries';
-import { type ChangeOptions, type ChangeStatus, isPowerOn } from '../../receiver/pending-change';
+import {
+  type ChangeOptions,
+  type ChangeStatus,
+  isMainPowerOff,
+  isPowerOn,
+} from '../../receiver/pending-change';
+import type { WaitingRequests } from '../session/waiting-requests';
 
 export interface Step {
   /** Names the step in the message about its failure, for example "the input". */
@@ -25,8 +31,19 @@ export interface SequenceOutcome {
 
 interface RunningSequence {
   steps: Step[];
-  abortController: AbortController;
+  isCancelled: boolean;
   skippedKeys: Set<string>;
+  currentStep: { changeKey: string; abortController: AbortController } | null;
+}
+
+function cancelSequence(sequence: RunningSequence): void {
+  sequence.isCancelled = true;
+  sequence.currentStep?.abortController.abort();
+}
+
+function skipSteps(sequence: RunningSequence, changeKey: string): void {
+  sequence.skippedKeys.add(changeKey);
+  if (sequence.currentStep?.changeKey === changeKey) sequence.currentStep.abortController.abort();
 }
 
 /** Runs one scene or sound favorite at a time, and verifies each step before the next. */
@@ -34,26 +51,34 @@ export class SequenceRunner {
   readonly progress = new ObservableValue<SequenceProgress | null>(null);
   private running: RunningSequence | null = null;
 
+  constructor(private readonly waitingRequests: WaitingRequests) {}
+
   async runSteps(sequenceId: string, steps: Step[], expiresAt: number): Promise<SequenceOutcome> {
-    this.running?.abortController.abort();
-    const sequence = {
+    if (this.running !== null) cancelSequence(this.running);
+    this.waitingRequests.abortRequests(steps.map((step) => step.changeKey));
+    const sequence: RunningSequence = {
       steps,
-      abortController: new AbortController(),
-      skippedKeys: new Set<string>(),
+      isCancelled: false,
+      skippedKeys: new Set(),
+      currentStep: null,
     };
-    const { signal } = sequence.abortController;
     const failedLabels = new Set<string>();
     this.running = sequence;
     try {
-      for (const [index, step] of steps.entries()) {
-        if (sequence.skippedKeys.has(step.changeKey)) continue;
+      for (const [index, { changeKey, label, runStep }] of steps.entries()) {
+        if (sequence.skippedKeys.has(changeKey)) continue;
+        const abortController = new AbortController();
+        sequence.currentStep = { changeKey, abortController };
         this.progress.setState({ sequenceId, finishedStepCount: index, stepCount: steps.length });
-        const status = await step.runStep({ shouldResend: true, signal, expiresAt });
-        if (signal.aborted) return { status: 'superseded', failedLabels: [] };
-        if (status === 'disconnected' || status === 'expired') {
-          return { status, failedLabels: [step.label] };
-        }
-        if (status === 'unconfirmed') failedLabels.add(step.label);
+        const status = await runStep({
+          shouldResend: true,
+          signal: abortController.signal,
+          expiresAt,
+        });
+        if (sequence.isCancelled) return { status: 'superseded', failedLabels: [] };
+        if (status === 'disconnected' || status === 'expired')
+          return { status, failedLabels: [label] };
+        if (status === 'unconfirmed') failedLabels.add(label);
       }
       return { status: 'finished', failedLabels: [...failedLabels] };
     } finally {
@@ -64,19 +89,19 @@ export class SequenceRunner {
     }
   }
 
-  /** The user's own change wins. A mute drops only the steps that would cancel it. */
+  /** The user's own change takes precedence. A mute skips only the steps that would cancel it. */
   yieldToChange(change: Change): void {
     const sequence = this.running;
     if (sequence === null || isPowerOn(change)) return;
     const changeKey = getChangeKey(change);
     if (change.kind === 'mute') {
-      sequence.skippedKeys.add(changeKey);
-      if (change.isMuted) sequence.skippedKeys.add(`${change.zone}.volume`);
-      return;
-    }
-    const isMainPowerOff = changeKey === 'unitPower' || changeKey === 'main.power';
-    if (isMainPowerOff || sequence.steps.some((step) => step.changeKey === changeKey)) {
-      sequence.abortController.abort();
+      skipSteps(sequence, changeKey);
+      if (change.isMuted) skipSteps(sequence, `${change.zone}.volume`);
+    } else if (
+      isMainPowerOff(change) ||
+      sequence.steps.some((step) => step.changeKey === changeKey)
+    ) {
+      cancelSequence(sequence);
     }
   }
 }

@@ -5,12 +5,11 @@ import type { SoundSnapshot } from '../../domain/sound-favorite';
 import type { Change } from '../../protocol/control/control-message';
 import { getChangeKey, getStateKey } from '../../protocol/control/queries';
 import type { ReceiverClient } from '../../receiver/receiver-client';
+import { OPTIONAL_READ_TIMEOUT_MS } from '../../receiver/value-reader';
 import { applySoundMode } from './apply-sound-mode';
 import type { Step } from './sequence-runner';
 
-const UNREPORTED_VALUE_TIMEOUT_MS = 700;
-
-/** A step that is skipped when it is already in effect, or when `isApplicable` says no. */
+/** A step that is skipped when it is already in effect, or when `isApplicable` returns false. */
 export function createChangeStep(
   client: ReceiverClient,
   label: string,
@@ -23,9 +22,9 @@ export function createChangeStep(
     changeKey: getChangeKey(change),
     runStep: async (options) => {
       // A cold request starts before the probe has reported this value.
-      if (!client.isReported(stateKey))
-        await client.readValue(stateKey, UNREPORTED_VALUE_TIMEOUT_MS);
+      if (!client.isReported(stateKey)) await client.readValue(stateKey, OPTIONAL_READ_TIMEOUT_MS);
       if (options.signal?.aborted) return 'superseded';
+      if (!client.isConnected()) return 'disconnected';
       if (client.isInEffect(change) || !isApplicable()) return 'confirmed';
       return (await client.applyChange(change, options)).status;
     },
@@ -69,6 +68,9 @@ function createTrimReadStep(client: ReceiverClient): Step {
   return {
     label: 'the channel levels',
     changeKey: 'channelTrims',
-    runStep: async () => ((await client.readValue('channelTrims')) ? 'confirmed' : 'unconfirmed'),
+    runStep: async () => {
+      if (await client.readValue('channelTrims')) return 'confirmed';
+      return client.isConnected() ? 'unconfirmed' : 'disconnected';
+    },
   };
 }

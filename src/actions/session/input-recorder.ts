@@ -1,4 +1,4 @@
-import { mergeInputs, type ReportedInputs } from '../../domain/inputs';
+import { type Input, mergeInputs, nameHeosInput, type ReportedInputs } from '../../domain/inputs';
 import type { ReceiverNetwork } from '../../domain/network';
 import { ObservableValue } from '../../domain/observable';
 import type { ClientState } from '../../receiver/client-state';
@@ -47,7 +47,7 @@ export class InputRecorder {
     if (connection.status !== 'connected' || probeStage === 'started') return;
     const controlList = { names: confirmed.inputNames, visibility: confirmed.inputVisibility };
     if (hasEntries(controlList)) {
-      this.storeInputs({
+      this.saveReportedInputs({
         ...controlList,
         extraCodes: listProfileInputCodes(this.record.getReceiver()),
       });
@@ -56,7 +56,7 @@ export class InputRecorder {
     if (this.fetchController === null) void this.fetchHttpList();
     if (this.isFetching.getState()) return;
     if (this.httpList === null) this.addKnownCodes(confirmed.zones.main.inputCode);
-    else this.storeInputs({ ...this.httpList, extraCodes: this.describedCodes });
+    else this.saveReportedInputs({ ...this.httpList, extraCodes: this.describedCodes });
   }
 
   /** The next connection fetches the list again. */
@@ -66,8 +66,13 @@ export class InputRecorder {
     this.isFetching.setState(false);
   }
 
-  private storeInputs(reportedInputs: ReportedInputs): void {
-    replaceInputs(this.record.store, this.record.id, mergeInputs(reportedInputs));
+  private saveReportedInputs(reportedInputs: ReportedInputs): void {
+    this.saveInputs(mergeInputs(reportedInputs));
+  }
+
+  private saveInputs(inputs: Input[]): void {
+    const { hasHeos } = this.record.getReceiver().capabilities;
+    replaceInputs(this.record.store, this.record.id, hasHeos ? nameHeosInput(inputs) : inputs);
   }
 
   /** Keeps the stored names, which an earlier connection may have read from a better source. */
@@ -80,7 +85,7 @@ export class InputRecorder {
     const newInputs = mergeInputs({ names: {}, visibility: {}, extraCodes: knownCodes }).filter(
       ({ code }) => !storedInputs.some((input) => input.code === code),
     );
-    replaceInputs(this.record.store, this.record.id, [...storedInputs, ...newInputs]);
+    this.saveInputs([...storedInputs, ...newInputs]);
   }
 
   private async fetchHttpList(): Promise<void> {
@@ -93,7 +98,7 @@ export class InputRecorder {
     if (signal.aborted) return;
     if (httpList !== null && hasEntries(httpList)) {
       this.httpList = httpList;
-      this.storeInputs({ ...httpList, extraCodes: this.describedCodes });
+      this.saveReportedInputs({ ...httpList, extraCodes: this.describedCodes });
     } else {
       this.addKnownCodes(this.getClientState().confirmed.zones.main.inputCode);
     }

@@ -3,6 +3,7 @@ import type { ReceiverNetwork } from '../../domain/network';
 import type { LastKnownState, ReceiverState } from '../../domain/receiver-state';
 import type { ClientState } from '../../receiver/client-state';
 import {
+  applyAnnouncedModel,
   applyDescribedSoundFeatures,
   applyDescription,
   applyReports,
@@ -34,6 +35,7 @@ function listFactSources({
 export class ReceiverRecorder {
   readonly inputRecorder: InputRecorder;
   private description: DeviceDescription | null = null;
+  private announcedModelName = '';
   private factSources: unknown[] = [];
   /** The newest state that was confirmed while connected, if it is not stored yet. */
   private unrecordedState: ReceiverState | null = null;
@@ -51,6 +53,13 @@ export class ReceiverRecorder {
     this.description = description;
     this.inputRecorder.describedCodes = description.inputCodes;
     this.record.updateReceiver(applyDescription(this.record.getReceiver(), description));
+  }
+
+  /** The model that mDNS or HEOS named. It counts only for a unit whose description has none. */
+  recordAnnouncedModel(modelName: string): void {
+    this.announcedModelName = modelName;
+    const state = this.getClientState();
+    if (state.connection.status === 'connected') this.recordFacts(state);
   }
 
   /** Stores nothing while the identity is unchecked: the replies may be another receiver's. */
@@ -84,7 +93,8 @@ export class ReceiverRecorder {
   }
 
   private recordFacts(state: ClientState): void {
-    let receiver = applyReports(this.record.getReceiver(), state);
+    const namedReceiver = applyAnnouncedModel(this.record.getReceiver(), this.announcedModelName);
+    let receiver = applyReports(namedReceiver, state);
     if (state.connection.transport === 'http' && this.description !== null) {
       receiver = applyDescribedSoundFeatures(receiver, this.description);
     }

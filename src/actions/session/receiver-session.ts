@@ -1,6 +1,7 @@
 import type { ReceiverNetwork } from '../../domain/network';
 import { waitForState } from '../../domain/observable';
 import type { Countdown } from '../../domain/services';
+import type { Change } from '../../protocol/control/control-message';
 import type { ClientState } from '../../receiver/client-state';
 import type { HostOptions } from '../../receiver/connection-supervisor';
 import { HeosClient } from '../../receiver/heos/heos-client';
@@ -10,6 +11,7 @@ import { CountdownPublisher } from './countdown-publisher';
 import type { ReceiverRecord } from './receiver-record';
 import { ReceiverRecorder } from './receiver-recorder';
 import { VolumeSupervisor } from './volume-supervisor';
+import { WaitingRequests } from './waiting-requests';
 
 export interface ReceiverSessionOptions {
   record: ReceiverRecord;
@@ -30,7 +32,8 @@ export class ReceiverSession {
   readonly recorder: ReceiverRecorder;
   readonly volumeSupervisor: VolumeSupervisor;
   readonly countdownPublisher: CountdownPublisher;
-  readonly sequenceRunner = new SequenceRunner();
+  readonly waitingRequests = new WaitingRequests();
+  readonly sequenceRunner = new SequenceRunner(this.waitingRequests);
   private readonly leases = new Set<{ kind: LeaseKind }>();
   private clientState: ClientState;
   private host: string;
@@ -46,9 +49,15 @@ export class ReceiverSession {
       onHostChange: (host) => record.updateReceiver({ host }),
       onDescription: (description) => this.recorder.recordDescription(description),
     });
-    this.heos = new HeosClient({ openSocket: network.openSocket, getHost: () => this.host });
+    this.heos = new HeosClient({
+      openSocket: network.openSocket,
+      getHost: () => this.host,
+      onModelName: (modelName) => this.recorder.recordAnnouncedModel(modelName),
+    });
     this.recorder = new ReceiverRecorder(record, network, this.client.getState);
-    this.volumeSupervisor = new VolumeSupervisor(this.client, record, showNotice);
+    this.volumeSupervisor = new VolumeSupervisor(this.client, record, showNotice, () =>
+      this.acquireLease('action'),
+    );
     this.countdownPublisher = new CountdownPublisher(record, countdown);
     this.clientState = this.client.getState();
     this.client.subscribe(() => this.handleClientState());
@@ -76,6 +85,12 @@ export class ReceiverSession {
       (connection.retryAt !== null && !connection.isSearching);
     await waitForState(this.client, isDecided, timeoutMs);
     return this.client.isConnected();
+  }
+
+  /** Call before applying a change that the user requested: it supersedes older requests. */
+  yieldToChange(change: Change): void {
+    this.sequenceRunner.yieldToChange(change);
+    this.waitingRequests.yieldToChange(change);
   }
 
   /** Call when the store changes or the Night Mode schedule passes a boundary. */
@@ -120,5 +135,6 @@ export class ReceiverSession {
     const { capabilities } = this.record.getReceiver();
     if (capabilities.hasHeos || this.heos.getState().playerId === null) return;
     this.record.updateReceiver({ capabilities: { ...capabilities, hasHeos: true } });
+    this.recorder.inputRecorder.recordInputs();
   }
 }

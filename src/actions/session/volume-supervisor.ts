@@ -3,13 +3,13 @@ import { listZoneIds, mapZones, ZONE_IDS, type ZoneId } from '../../domain/zones
 import type { ClientState } from '../../receiver/client-state';
 import { POWER_ON_WINDOW_MS } from '../../receiver/power-on-delay';
 import type { ReceiverClient } from '../../receiver/receiver-client';
+import { OPTIONAL_READ_TIMEOUT_MS } from '../../receiver/value-reader';
 import { getPreferences } from '../../storage/preferences';
 import type { ReceiverRecord } from './receiver-record';
 import { VolumeGuard } from './volume-guard';
 
 const CORRECTION_TIMEOUT_MS = 7_000;
-/** An unassigned zone never answers, and a stereo receiver's Zone 2 has no mute. */
-const OPTIONAL_VALUE_TIMEOUT_MS = 700;
+const POWER_ON_POLL_INTERVAL_MS = 500;
 
 /** `unverified`: the receiver did not report the volume, or did not accept the correction. */
 export type EnforcementResult = 'withinLimit' | 'lowered' | 'unverified';
@@ -23,19 +23,33 @@ export class VolumeSupervisor {
   private readonly powerOnWindowEndsAt = mapZones(() => 0);
   private readonly enforcementCounts = mapZones(() => 0);
   private readonly correctionCounts = mapZones(() => 0);
+  private readonly powerOnPolls = new Map<ZoneId, Promise<void>>();
   private limitsRaw: Record<ZoneId, number>;
 
   constructor(
     private readonly client: ReceiverClient,
     private readonly record: ReceiverRecord,
     private readonly showNotice: (message: string) => void,
+    /** Keeps the socket open until the returned function is called. */
+    private readonly acquireLease: () => () => void,
   ) {
     this.limitsRaw = mapZones((zone) => record.getVolumeLimit(zone).limitRaw);
   }
 
-  /** A receiver sets its power-on level some time after it reports the power. */
+  /** A receiver can set its power-on level seconds after it reports the power, without a report. */
   watchPowerOn(zone: ZoneId): void {
     this.powerOnWindowEndsAt[zone] = Date.now() + POWER_ON_WINDOW_MS;
+    if (this.powerOnPolls.has(zone)) return;
+    const poll = this.runWithLease(() => this.pollPowerOnVolume(zone));
+    this.powerOnPolls.set(
+      zone,
+      poll.finally(() => this.powerOnPolls.delete(zone)),
+    );
+  }
+
+  /** Resolves when the power-on level of each zone that the app turned on has been checked. */
+  async waitForPowerOnPolls(): Promise<void> {
+    await Promise.all(this.powerOnPolls.values());
   }
 
   /** Call when the store changes or the Night Mode schedule passes a boundary. */
@@ -45,8 +59,9 @@ export class VolumeSupervisor {
       const isLoweredByUser =
         limitRaw < this.limitsRaw[zone] && (source === 'ceiling' || source === 'nightMode');
       this.limitsRaw[zone] = limitRaw;
-      if (isLoweredByUser && this.client.getState().confirmed.zones[zone].power === true) {
-        void this.enforceLimit(zone);
+      const isPlaying = this.client.getState().displayed.zones[zone].power === true;
+      if (isLoweredByUser && isPlaying && this.client.isConnected()) {
+        void this.runWithLease(() => this.enforceLimit(zone));
       }
     }
   }
@@ -65,13 +80,16 @@ export class VolumeSupervisor {
     this.enforcementCounts[zone] += 1;
     try {
       if (zone !== 'main' && !client.isReported(`${zone}.power`)) {
-        await client.readValue(`${zone}.power`, OPTIONAL_VALUE_TIMEOUT_MS);
+        await client.readValue(`${zone}.power`, OPTIONAL_READ_TIMEOUT_MS);
       }
       if (!client.isConnected()) return 'unverified';
       if (client.getState().displayed.zones[zone].power !== true) return 'withinLimit';
       if (!(await client.readValue(`${zone}.volume`))) return 'unverified';
       await waitForState(client, (state) => this.isSettled(zone, state), CORRECTION_TIMEOUT_MS);
-      if (!client.isConnected() || this.isAboveLimit(zone, client.getState())) return 'unverified';
+      const state = client.getState();
+      const { volumeRaw } = state.confirmed.zones[zone];
+      const isStillAboveLimit = this.isAboveLimit(zone, state, volumeRaw);
+      if (!client.isConnected() || isStillAboveLimit) return 'unverified';
       return this.correctionCounts[zone] > correctionCount ? 'lowered' : 'withinLimit';
     } finally {
       this.enforcementCounts[zone] -= 1;
@@ -81,7 +99,6 @@ export class VolumeSupervisor {
   checkClientState(state: ClientState, previousState: ClientState): void {
     if (state.connection.status !== 'connected') return;
     for (const zone of ZONE_IDS) {
-      if (state.pendingKeys.includes(`${zone}.volume`)) continue;
       const isEnforced =
         this.enforcementCounts[zone] > 0 || Date.now() < this.powerOnWindowEndsAt[zone];
       if (isEnforced) {
@@ -92,8 +109,36 @@ export class VolumeSupervisor {
     }
   }
 
-  private isAboveLimit(zone: ZoneId, { confirmed, displayed, reportedKeys }: ClientState): boolean {
-    const { volumeRaw } = confirmed.zones[zone];
+  private async runWithLease<Result>(run: () => Promise<Result>): Promise<Result> {
+    const releaseLease = this.acquireLease();
+    try {
+      return await run();
+    } finally {
+      releaseLease();
+    }
+  }
+
+  /** Ends with one check after the receiver has started to accept commands. */
+  private async pollPowerOnVolume(zone: ZoneId): Promise<void> {
+    const { client } = this;
+    const isClosed = ({ connection }: ClientState): boolean => connection.status === 'idle';
+    let isLastPoll = false;
+    while (!isLastPoll) {
+      await waitForState(client, isClosed, POWER_ON_POLL_INTERVAL_MS);
+      const state = client.getState();
+      const isLevelFinal = client.isAcceptingCommands() || !state.displayed.zones[zone].power;
+      const hasWindowEnded = Date.now() >= this.powerOnWindowEndsAt[zone];
+      isLastPoll = isClosed(state) || hasWindowEnded || (client.isConnected() && isLevelFinal);
+      await this.enforceLimit(zone);
+    }
+  }
+
+  /** By default a pending volume counts, since it may have been written under a higher limit. */
+  private isAboveLimit(
+    zone: ZoneId,
+    { displayed, reportedKeys }: ClientState,
+    volumeRaw = displayed.zones[zone].volumeRaw,
+  ): boolean {
     if (displayed.zones[zone].power !== true || !reportedKeys.has(`${zone}.volume`)) return false;
     return volumeRaw !== null && volumeRaw > this.record.getVolumeLimit(zone).limitRaw;
   }
@@ -101,10 +146,14 @@ export class VolumeSupervisor {
   private isSettled(zone: ZoneId, state: ClientState): boolean {
     if (state.connection.status !== 'connected') return true;
     // A correction is followed by a mute, which must be confirmed before the socket may close.
-    return !state.pendingKeys.includes(`${zone}.mute`) && !this.isAboveLimit(zone, state);
+    const isPending = state.pendingKeys.some(
+      (key) => key === `${zone}.volume` || key === `${zone}.mute`,
+    );
+    return !isPending && !this.isAboveLimit(zone, state);
   }
 
   private isVolumeRaised(zone: ZoneId, state: ClientState, previousState: ClientState): boolean {
+    if (state.pendingKeys.includes(`${zone}.volume`)) return false;
     const getVolume = ({ confirmed }: ClientState): number => confirmed.zones[zone].volumeRaw ?? 0;
     const isPoweredOn =
       state.confirmed.zones[zone].power && !previousState.confirmed.zones[zone].power;
@@ -116,7 +165,7 @@ export class VolumeSupervisor {
     if (!getPreferences(this.record.store).isVolumeGuardOn || !this.isAboveLimit(zone, state))
       return;
     const decision = this.guard.decideOnIncrease(this.isAboveLimit(zone, previousState));
-    if (decision === 'giveUp') {
+    if (decision === 'suspend') {
       this.showNotice('Another remote keeps raising the volume, so Volume Guard has stepped back.');
     } else if (decision === 'correct') {
       void this.lowerToLimit(zone).then((volumeRaw) => {
@@ -133,19 +182,25 @@ export class VolumeSupervisor {
    * needed, since the user may have chosen a volume in the meantime.
    */
   private async readMute(zone: ZoneId): Promise<boolean> {
-    await this.client.readValue(`${zone}.mute`, OPTIONAL_VALUE_TIMEOUT_MS);
-    const state = this.client.getState();
-    return !state.pendingKeys.includes(`${zone}.volume`) && this.isAboveLimit(zone, state);
+    await this.client.readValue(`${zone}.mute`, OPTIONAL_READ_TIMEOUT_MS);
+    return this.isAboveLimit(zone, this.client.getState());
   }
 
   /** Resolves with the confirmed volume, or with null. */
-  private async lowerToLimit(zone: ZoneId): Promise<number | null> {
+  private lowerToLimit(zone: ZoneId): Promise<number | null> {
+    // The socket must not close between the volume and the mute that follows it.
+    return this.runWithLease(() => this.applyCorrection(zone));
+  }
+
+  private async applyCorrection(zone: ZoneId): Promise<number | null> {
     const muteKey = `${zone}.mute` as const;
     if (!this.client.isReported(muteKey) && !(await this.readMute(zone))) return null;
     this.correctionCounts[zone] += 1;
     const volumeRaw = this.record.getVolumeLimit(zone).limitRaw;
     const options = { shouldResend: true, shouldKeepMute: true };
     const { status } = await this.client.applyChange({ kind: 'volume', zone, volumeRaw }, options);
+    const isMuteSettled = ({ pendingKeys }: ClientState): boolean => !pendingKeys.includes(muteKey);
+    await waitForState(this.client, isMuteSettled, CORRECTION_TIMEOUT_MS);
     return status === 'confirmed' ? volumeRaw : null;
   }
 }

@@ -11,10 +11,10 @@ import { useAnnouncement } from '../../components/use-announcement';
 import type { DiscoveredReceiver } from '../../receiver/discovery/discover-receivers';
 import { formatModel } from '../receivers/format-capabilities';
 import { joinCaption } from '../receivers/receiver-caption';
-import { useServices } from '../runtime/runtime-context';
 import { describePassedTest } from './describe-passed-test';
 import { FAILURE_APPEARANCES } from './failure-appearances';
 import { HintList } from './hint-list';
+import { OpenSettingsButton } from './open-settings-button';
 import { SelectionContext } from './setup-layout';
 import { PendingResults, TestResults } from './test-results';
 import { type FailureCause, type PassedTest, useConnectionTest } from './use-connection-test';
@@ -56,10 +56,9 @@ function FailedStatus({ cause }: { cause: FailureCause }): ReactElement {
 }
 
 function ConnectionTest({ receiver }: { receiver: DiscoveredReceiver }): ReactElement {
-  const { openSystemSettings } = useServices();
   const finishSetup = useFinishSetup();
   const request = {
-    target: { host: receiver.host, name: receiver.name },
+    target: { host: receiver.host, name: receiver.name, modelCode: receiver.modelCode },
     shouldCheckPermission: false,
   };
   const { test, startTest } = useConnectionTest(request);
@@ -67,9 +66,7 @@ function ConnectionTest({ receiver }: { receiver: DiscoveredReceiver }): ReactEl
   const footer =
     test.status === 'failed' ? (
       <>
-        {isPermissionDenied && (
-          <Button label="Open Settings" onPress={() => void openSystemSettings()} />
-        )}
+        {isPermissionDenied && <OpenSettingsButton />}
         <Button
           variant={isPermissionDenied ? 'secondary' : 'primary'}
           label="Try again"

@@ -1,7 +1,12 @@
 import type { Runtime } from '../../actions/runtime';
 import type { ReceiverSession } from '../../actions/session/receiver-session';
+import type { ActionResult } from '../../domain/action';
 import type { SoundSnapshot } from '../../domain/sound-favorite';
 import { listRestoreSnapshots, type StartingSound } from './restore-plan';
+
+function isApplied({ isSuccess, isSuperseded }: ActionResult): boolean {
+  return isSuccess && isSuperseded !== true;
+}
 
 /**
  * Applies sound snapshots temporarily. Calls run one after the other, so that a restore cannot
@@ -40,7 +45,10 @@ export class SoundOverride {
       this.holdSession();
       let isSuccess = true;
       for (const snapshot of listRestoreSnapshots(this.start, [...this.appliedCandidates])) {
-        if (!(await this.applySnapshot(snapshot))) isSuccess = false;
+        const result = await this.applySnapshot(snapshot);
+        isSuccess &&= isApplied(result);
+        // The next snapshot would cancel the scene that superseded this one.
+        if (result.isSuperseded) break;
       }
       if (isSuccess) this.discardStart();
       else this.releaseSession?.();
@@ -54,20 +62,19 @@ export class SoundOverride {
     return result;
   }
 
-  private overrideSound(candidate: SoundSnapshot): Promise<boolean> {
+  private async overrideSound(candidate: SoundSnapshot): Promise<boolean> {
     const { confirmed } = this.session.client.getState();
     this.start ??= { state: confirmed, channelTrims: confirmed.channelTrims };
     this.appliedCandidates.add(candidate);
     this.holdSession();
-    return this.applySnapshot(candidate);
+    return isApplied(await this.applySnapshot(candidate));
   }
 
-  private async applySnapshot(snapshot: SoundSnapshot): Promise<boolean> {
-    const result = await this.runtime.executeAction(
+  private applySnapshot(snapshot: SoundSnapshot): Promise<ActionResult> {
+    return this.runtime.executeAction(
       { type: 'applySoundSnapshot', snapshot },
       { receiverId: this.session.record.id },
     );
-    return result.isSuccess;
   }
 
   /** The lease keeps the socket open for the restore when the screens release theirs. */

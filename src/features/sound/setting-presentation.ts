@@ -11,9 +11,6 @@ import type { DiracSlot } from '../../domain/receiver-state';
 import { AUDYSSEY_SETTING_IDS, TONE_SETTING_IDS } from '../../domain/setting-blockers';
 import { formatSignedNumber, formatSpokenDecibels } from '../../domain/volume-format';
 
-/** A CD receiver ignores odd tone values. Source: Denon CEOL control protocol. */
-const CD_TONE_STEP_DB = 2;
-
 const NAMED_SECTIONS = {
   Audyssey: AUDYSSEY_SETTING_IDS,
   'Dirac Live': ['diracSlot'],
@@ -68,10 +65,6 @@ export function listSettingOptions(
 /** Older units report values that the table lacks, such as `PSDYNVOL NGT`. */
 export function getOptionLabel(options: SettingOption[], value: SettingValue): string {
   return options.find((option) => option.value === value)?.label ?? 'Other';
-}
-
-export function getLevelStep(settingId: SettingId, step: number, hasDbScale: boolean): number {
-  return !hasDbScale && TONE_SETTING_IDS.includes(settingId) ? CD_TONE_STEP_DB : step;
 }
 
 export function formatLevel(

@@ -6,6 +6,7 @@ import { Stepper } from '../../components/stepper';
 import { SwitchRow } from '../../components/switch-row';
 import {
   type ChoiceSetting,
+  getLevelRange,
   type LevelSetting,
   RECEIVER_SETTINGS,
   type SettingDefinition,
@@ -19,7 +20,6 @@ import { useExecuteAction } from '../runtime/use-execute-action';
 import { useReceiver } from '../runtime/use-stored';
 import {
   formatLevel,
-  getLevelStep,
   getOptionLabel,
   getSettingTitle,
   isSwitchSetting,
@@ -75,12 +75,11 @@ function ChoiceRow({
 }
 
 function LevelRow({
-  settingId,
   setting,
   value,
   onChange,
   ...rowProps
-}: ControlProps<LevelSetting>): ReactElement {
+}: Omit<ControlProps<LevelSetting>, 'settingId'>): ReactElement {
   const { haptics } = useServices();
   const hasDbScale = useReceiver(({ capabilities }) => capabilities.hasDbScale);
   const valueTexts =
@@ -99,9 +98,7 @@ function LevelRow({
           {...valueTexts}
           label={rowProps.title}
           value={typeof value === 'number' ? value : setting.min}
-          min={setting.min}
-          max={setting.max}
-          step={getLevelStep(settingId, setting.step, hasDbScale)}
+          {...getLevelRange(setting, hasDbScale)}
           isDisabled={rowProps.isDisabled}
           onChange={(level) => {
             haptics.playStep();
@@ -128,10 +125,11 @@ export function SettingRow({ settingId }: { settingId: SettingId }): ReactElemen
   };
   const setValue = (newValue: SettingValue): void =>
     void executeAction({ type: 'setSetting', settingId, value: newValue });
-  const controlProps = { ...rowProps, settingId, value, onChange: setValue };
+  const controlProps = { ...rowProps, value, onChange: setValue };
 
   if (setting.type === 'level') return <LevelRow {...controlProps} setting={setting} />;
-  if (!isSwitchSetting(setting)) return <ChoiceRow {...controlProps} setting={setting} />;
+  if (!isSwitchSetting(setting))
+    return <ChoiceRow {...controlProps} settingId={settingId} setting={setting} />;
   return (
     <SwitchRow
       {...rowProps}

@@ -27,11 +27,16 @@ test('a failure has its error id and no report', () => {
 });
 
 test('lists the players that have an id', () => {
-  const payload = [{ pid: -42, ip: '192.0.2.20' }, { pid: '7' }, { name: 'Den' }, null];
+  const payload = [
+    { pid: -42, ip: '192.0.2.20', model: 'Marantz NR1711' },
+    { pid: '7' },
+    { name: 'Den' },
+    null,
+  ];
   const { report } = parseMessage({ command: 'player/get_players', result: 'success' }, payload);
   expect(report.players).toEqual([
-    { playerId: -42, host: '192.0.2.20' },
-    { playerId: 7, host: '' },
+    { playerId: -42, host: '192.0.2.20', modelName: 'Marantz NR1711' },
+    { playerId: 7, host: '', modelName: '' },
   ]);
 });
 

@@ -6,6 +6,7 @@ import { parseMedia } from './parse-media';
 export interface HeosPlayer {
   playerId: number;
   host: string;
+  modelName: string;
 }
 
 export type HeosReport =
@@ -56,9 +57,11 @@ function parseParameters(message: string): Map<string, string> {
 function parsePlayers(payload: unknown): HeosPlayer[] {
   if (!Array.isArray(payload)) return [];
   return payload.flatMap((entry) => {
-    const { pid, ip } = readObject(entry);
+    const { pid, ip, model } = readObject(entry);
     const playerId = readInteger(pid);
-    return playerId === null ? [] : [{ playerId, host: readString(ip) }];
+    return playerId === null
+      ? []
+      : [{ playerId, host: readString(ip), modelName: readString(model) }];
   });
 }
 

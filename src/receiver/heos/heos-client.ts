@@ -19,6 +19,8 @@ interface HeosClientOptions {
   openSocket: ReceiverNetwork['openSocket'];
   /** Read before every connection attempt. */
   getHost: () => string;
+  /** Called with the model of the receiver's own player. */
+  onModelName?: (modelName: string) => void;
 }
 
 /**
@@ -62,6 +64,7 @@ export class HeosClient implements Observable<NowPlayingState> {
     this.session = new HeosSession({
       openSocket: this.options.openSocket,
       host: this.host,
+      onModelName: this.options.onModelName,
       onState: (state) => {
         if (state.playerId !== null) this.reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
         if (!isDeepEqual(state, this.getState())) this.state.setState(state);

@@ -31,6 +31,7 @@ interface HeosSessionOptions {
   openSocket: ReceiverNetwork['openSocket'];
   host: string;
   onState: (state: NowPlayingState) => void;
+  onModelName?: (modelName: string) => void;
   onClose: () => void;
 }
 
@@ -134,7 +135,9 @@ export class HeosSession {
 
   /** The list holds every HEOS player in the home, so only the address identifies the receiver. */
   private selectPlayer(players: HeosPlayer[]): void {
-    const playerId = players.find(({ host }) => host === this.options.host)?.playerId ?? null;
+    const player = players.find(({ host }) => host === this.options.host);
+    const playerId = player?.playerId ?? null;
+    if (player !== undefined) this.options.onModelName?.(player.modelName);
     if (playerId === null) this.schedulePlayersQuery();
     else this.playersTimer.cancel();
     if (playerId !== this.confirmedState.playerId) {
