@@ -216,3 +216,28 @@ describe('received data', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 });
+
+describe('a unit that frees port 23 late', () => {
+  test.each([{ isHttpDisabled: true }, { isHttpDisabled: false }])(
+    'takes a request on port 23 just after the socket has closed, with %j',
+    async (faults) => {
+      const { runtime, standIns, simulator, writes } = await createContext({
+        clientReleaseDelayMs: 100,
+      });
+      simulator.setFaults(faults);
+      standIns.isForeground.setState(false);
+      await settlePromise(runtime.executeAction(createSetMute(true), { isExternal: true }));
+      expect(writes).toContainEqual(expect.objectContaining({ line: 'MUON', via: 'tcp' }));
+    },
+  );
+
+  test('is queried in the usual order after it has reset a connection', async () => {
+    const { simulator, writes } = await createContext();
+    simulator.setFaults({ isControlPortReset: true });
+    simulator.closeConnections();
+    await jest.advanceTimersByTimeAsync(20);
+    simulator.setFaults({ isControlPortReset: false });
+    await jest.advanceTimersByTimeAsync(300);
+    expect(writes.slice(0, 2).map(({ line }) => line)).toEqual(['ZM?', 'MV?']);
+  });
+});

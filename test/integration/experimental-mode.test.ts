@@ -9,10 +9,12 @@ import {
 
 const UNLISTED_AUDYSSEY_MODEL = { ...MODELS.avcA10h, modelName: 'AVR-X9900H' };
 
-async function addModel(model, faults = {}) {
+async function addModel(model, faults = {}, modelCode?: string) {
   const { simulator } = createTestRuntime({ model });
   simulator.setFaults(faults);
-  const result = await settlePromise(testConnection(simulator, { host: simulator.options.host }));
+  const result = await settlePromise(
+    testConnection(simulator, { host: simulator.options.host, modelCode }),
+  );
   if (result.status !== 'passed') throw new Error(`Connection test ended as ${result.status}`);
   return result.receiver;
 }
@@ -131,4 +133,51 @@ describe('a stereo receiver', () => {
       ]);
     },
   );
+});
+
+describe('the tone of a CD receiver', () => {
+  test('is set and reported up to 10 dB', async () => {
+    const { runAction, client } = await createConnectedRuntime({ model: MODELS.mCr610 });
+    await runAction({ type: 'setSetting', settingId: 'bass', value: 10 });
+    expect(client.getState().confirmed.settings.bass).toBe(10);
+  });
+
+  test.each([
+    { model: MODELS.mCr610, value: 3 },
+    { model: MODELS.dra800h, value: 8 },
+  ])('$model.modelName is not sent $value dB', async ({ model, value }) => {
+    const { runAction, listCommands } = await createConnectedRuntime({ model });
+    const { isSuccess } = await runAction({ type: 'setSetting', settingId: 'bass', value });
+    expect([isSuccess, listCommands()]).toEqual([false, []]);
+  });
+});
+
+describe('a unit without a description or a VIALL reply', () => {
+  const UNNAMED_FAULTS = { isHttpDisabled: true, ignoredCommandPrefixes: ['VIALL'] };
+
+  test('gets the model that HEOS names', async () => {
+    expect(await addModel(MODELS.avcA10h, UNNAMED_FAULTS)).toMatchObject({
+      modelCode: 'AVC-A10H',
+      mode: 'verified',
+    });
+  });
+
+  test('gets the model that discovery found', async () => {
+    const receiver = await addModel(MODELS.avrX2000, UNNAMED_FAULTS, 'AVR-X2000');
+    expect(receiver).toMatchObject({ modelCode: 'AVR-X2000', profileId: 'avr-x2000' });
+  });
+});
+
+test('a description outranks the model that discovery found', async () => {
+  expect((await addModel(MODELS.mCr610, {}, 'AVR-X2000')).modelCode).toBe('M-CR610');
+});
+
+test.each([
+  { hasHeos: true, expected: 'HEOS Music' },
+  { hasHeos: false, expected: 'Network' },
+])('NET is called $expected when hasHeos is $hasHeos', async ({ hasHeos, expected }) => {
+  const inputs = [{ code: 'NET', name: '', isHidden: false }];
+  const model = { ...MODELS.nr1711, hasHeos, httpPort: hasHeos ? 8080 : 80, inputs };
+  const { session } = await createConnectedRuntime({ model });
+  expect(session.record.listInputs()[0].displayName).toBe(expected);
 });

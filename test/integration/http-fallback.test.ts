@@ -129,3 +129,53 @@ test('passes the connection test with the names and visibility that HTTP gives',
     ]),
   });
 });
+
+describe('with a status that lags by 2.5 s', () => {
+  const LAGGING = { httpStatusLagMs: 2_500 };
+
+  test('Night Mode lowers a volume that the status does not show yet', async () => {
+    const { runtime, runAction, simulator } = await createHttpRuntime({
+      ...LAGGING,
+      initialState: { zones: { main: { volumeRaw: 40 } } },
+    });
+    void runtime.executeAction(createSetVolume(65));
+    await jest.advanceTimersByTimeAsync(300);
+    await runAction({ type: 'setNightMode', isOn: true });
+    expect(simulator.getState().zones.main.volumeRaw).toBe(45);
+  });
+
+  test('a correction of a muted zone is written once', async () => {
+    const { runAction, listCommands } = await createHttpRuntime({
+      ...LAGGING,
+      initialState: { zones: { main: { mute: true } } },
+    });
+    await runAction({ type: 'setNightMode', isOn: true });
+    expect(listCommands()).toEqual(['MV45', 'MUON']);
+  });
+
+  test('the stale status does not confirm a return to the previous volume', async () => {
+    const { runtime, client } = await createHttpRuntime(LAGGING);
+    void runtime.executeAction(createSetVolume(65));
+    await jest.advanceTimersByTimeAsync(1_500);
+    void runtime.executeAction(createSetVolume(52.5));
+    const volumes = new Set();
+    client.subscribe(() => volumes.add(client.getState().displayed.zones.main.volumeRaw));
+    await jest.advanceTimersByTimeAsync(6_000);
+    expect([...volumes]).toEqual([52.5]);
+  });
+
+  test('an input is confirmed after a power-on delay of 5 s', async () => {
+    const options = { ...LAGGING, ...IN_STANDBY, powerOnDelayMs: 5_000 };
+    const { runAction } = await createHttpRuntime(options);
+    expect((await runAction(createSelectInput('BD'))).isSuccess).toBe(true);
+  });
+
+  test('a repeated group selection is written once', async () => {
+    const { runtime, runAction, listCommands } = await createHttpRuntime(LAGGING);
+    const action = { type: 'selectSoundMode', soundMode: 'GAME' } as const;
+    void runtime.executeAction(action);
+    await jest.advanceTimersByTimeAsync(500);
+    await runAction(action);
+    expect(listCommands()).toEqual(['MSGAME']);
+  });
+});

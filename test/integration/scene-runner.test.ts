@@ -4,7 +4,7 @@ import type { SimulatorOptions } from '../../src/demo/simulator-options';
 import type { SceneFields } from '../../src/domain/scene';
 import { saveSoundFavorite } from '../../src/storage/sound-favorites';
 import { createSetMute, createSetPower, createSetVolume, IN_STANDBY } from '../support/actions';
-import { createConnectedRuntime } from '../support/connected-runtime';
+import { createConnectedRuntime, settlePromise } from '../support/connected-runtime';
 
 const GAMING = { name: 'Gaming', inputCode: 'GAME1', volumeRaw: 60, soundMode: 'GAME' };
 
@@ -219,4 +219,12 @@ describe('while a scene is running', () => {
     await jest.advanceTimersByTimeAsync(10_000);
     expect([(await sceneResult).isSuccess, listCommands()]).toEqual([false, ['SIGAME1']]);
   });
+});
+
+test('turns All Zone Stereo off when a cold request needs another mode', async () => {
+  const { runtime, action, standIns, simulator } = await createSceneRuntime({ inputCode: 'NET' });
+  standIns.isForeground.setState(false);
+  simulator.pressRemoteCommand('MNZST ON');
+  await settlePromise(runtime.executeAction(action, { isExternal: true }));
+  expect(simulator.getState().soundModeGroup).toBe('GAM');
 });

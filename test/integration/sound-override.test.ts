@@ -1,3 +1,4 @@
+import { addSampleScene } from '../../dev/sample-data';
 import { getInputMemory } from '../../src/demo/simulator-state';
 import { createSettingsSnapshot } from '../../src/domain/sound-snapshot';
 import { SoundOverride } from '../../src/features/sound-comparison/sound-override';
@@ -55,4 +56,14 @@ test('closes the sockets in the background after a failed restore', async () => 
   const isRestored = await settlePromise(override.restoreSound());
   await jest.advanceTimersByTimeAsync(100);
   expect([isRestored, simulator.getOpenSocketCount()]).toEqual([false, 0]);
+});
+
+test('reports a restore that a scene superseded as failed, and lets the scene finish', async () => {
+  const { override, runAction, store, receiverId } = await createOverride();
+  const sceneId = addSampleScene(store, receiverId).id;
+  await settlePromise(override.applyCandidate(BASS_BOOST));
+  const restore = override.restoreSound();
+  await jest.advanceTimersByTimeAsync(10);
+  const { message } = await runAction({ type: 'runScene', sceneId });
+  expect([await restore, message]).toEqual([false, 'Movie night is on at −27.5 dB.']);
 });

@@ -29,7 +29,7 @@ export const SETTING_SECTIONS = {
 export const SETTING_DESCRIPTIONS: Partial<Record<SettingId, string>> = {
   multEq: 'The curve that room correction aims for',
   dynamicEq: 'Keeps bass and detail at low volume',
-  referenceOffset: 'Use 0 dB for films, and more for music and TV',
+  referenceOffset: 'Use 0 dB for movies, and more for music and TV',
   dynamicVolume: 'Evens out loud and quiet passages',
   lfc: 'Keeps bass out of other rooms',
   dialogEnhancer: 'Makes voices easier to follow',
