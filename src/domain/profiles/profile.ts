@@ -15,7 +15,7 @@ export interface Profile {
   hasAudyssey: boolean | null;
   multEqTier: string | null;
   hasLfc: boolean | null;
-  /** Whether the model supports Dirac Live; a unit also needs a licence and stored filters. */
+  /** Whether the model supports Dirac Live; a unit also needs a license and stored filters. */
   hasDirac: boolean | null;
   hasHeos: boolean | null;
   /** `MS` parameters. */

@@ -52,7 +52,7 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen header={<CompactHeader title="About" onBack={() => router.back()} />}>
       <View style={styles.identity}>
-        <Image source={appIcon} alt="" accessible={false} style={styles.appIcon} />
+        <Image source={appIcon} accessibilityLabel="" accessible={false} style={styles.appIcon} />
         <Text role="heading" variant="heading">
           AV Remote
         </Text>
@@ -75,7 +75,7 @@ export function AboutScreen(): ReactElement {
         <ListRow
           title="Open-source licenses"
           icon={ScrollText}
-          onPress={() => router.push('/licences')}
+          onPress={() => router.navigate('/licenses')}
         />
       </ListSection>
     </Screen>

@@ -1,4 +1,4 @@
-<!-- Lucide icon "volume-x" (ISC licence). -->
+<!-- Lucide icon "volume-x" (ISC license). -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
   android:width="24dp"
   android:height="24dp"

@@ -1,4 +1,4 @@
-<!-- Lucide icon "power" (ISC licence). -->
+<!-- Lucide icon "power" (ISC license). -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
   android:width="24dp"
   android:height="24dp"

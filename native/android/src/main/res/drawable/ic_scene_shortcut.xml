@@ -1,4 +1,4 @@
-<!-- Lucide icon "play" (ISC licence). -->
+<!-- Lucide icon "play" (ISC license). -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
   android:width="48dp"
   android:height="48dp"

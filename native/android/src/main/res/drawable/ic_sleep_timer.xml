@@ -1,4 +1,4 @@
-<!-- Lucide icon "timer" (ISC licence). -->
+<!-- Lucide icon "timer" (ISC license). -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
   android:width="24dp"
   android:height="24dp"

@@ -1,5 +1,5 @@
-/** One entry of licences.json, which `npm run licences` writes. */
-export interface Licence {
+/** One entry of licenses.json, which `npm run licenses` writes. */
+export interface License {
   /** The SPDX expression. Several entries have the same one where their wording differs. */
   id: string;
   /** Without the copyright lines, and with one line per paragraph. */

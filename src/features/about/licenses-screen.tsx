@@ -8,20 +8,20 @@ import { ListSection } from '../../components/list-section';
 import { Screen } from '../../components/screen';
 import { CompactHeader } from '../../components/screen-header';
 import { Text } from '../../components/text';
-import type { Licence } from './licence';
-import licences from './licences.json';
+import type { License } from './license';
+import licenses from './licenses.json';
 
 interface LicensedPackage {
   name: string;
   notices: string[];
-  licence: Licence;
+  license: License;
 }
 
-const PACKAGES: LicensedPackage[] = licences
-  .flatMap((licence) => licence.packages.map((entry) => ({ ...entry, licence })))
+const PACKAGES: LicensedPackage[] = licenses
+  .flatMap((license) => license.packages.map((entry) => ({ ...entry, license })))
   .sort((first, second) => (first.name < second.name ? -1 : 1));
 
-export function LicencesScreen(): ReactElement {
+export function LicensesScreen(): ReactElement {
   const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null);
   const closeDialog = (): void => setOpenPackage(null);
   return (
@@ -31,7 +31,7 @@ export function LicencesScreen(): ReactElement {
           <ListRow
             key={index}
             title={entry.name}
-            subtitle={entry.licence.id}
+            subtitle={entry.license.id}
             onPress={() => setOpenPackage(entry)}
           />
         ))}
@@ -51,7 +51,7 @@ export function LicencesScreen(): ReactElement {
           }
         >
           <Text variant="caption" color="textSecondary">
-            {[...openPackage.notices, openPackage.licence.text].join('\n\n')}
+            {[...openPackage.notices, openPackage.license.text].join('\n\n')}
           </Text>
         </Dialog>
       )}

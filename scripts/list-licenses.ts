@@ -2,11 +2,11 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { createLicenceList, type PackageLicence } from './licences/create-licence-list';
+import { createLicenseList, type PackageLicense } from './licenses/create-license-list';
 import { PROJECT_DIRECTORY, runExpo } from './run-expo';
 
-const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/features/about/licences.json');
-const LICENCE_FILE_NAME = /^(licen[cs]e|copying)/i;
+const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, 'src/features/about/licenses.json');
+const LICENSE_FILE_NAME = /^(licen[cs]e|copying)/i;
 const HEADER_NOTICE = /Copyright (\(c\)|©) .*/;
 /** Greedy, so that a nested package is matched instead of its parent. */
 const PACKAGE_DIRECTORY = /node_modules\/(.*node_modules\/)?(@[^/]+\/)?[^/]+/;
@@ -35,7 +35,7 @@ function readJson<Value>(filePath: string): Value {
 
 /** The source files of the iOS and Android release bundles. */
 function listBundledSources(): BundledSource[] {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'licences-'));
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'licenses-'));
   try {
     const options = ['--source-maps', '--no-bytecode', '--output-dir', outputDirectory];
     runExpo(['export', ...options], PROJECT_DIRECTORY);
@@ -63,35 +63,35 @@ function listPackageDirectories(sources: BundledSource[]): string[] {
   return [...new Set(directories)].sort();
 }
 
-/** Credits a package that names no copyright holder in a licence file or a source header. */
+/** Credits a package that names no copyright holder in a license file or a source header. */
 function describeOrigin({ name, repository }: Manifest): string {
   const url = typeof repository === 'string' ? repository : repository?.url;
   const address = url?.replace(/^.*\/\/(git@)?|\.git$/g, '');
   return `By the authors of ${address ?? name}`;
 }
 
-/** One entry per licence file, or one entry with a `fallbackNotice`. */
-function readPackageLicences(directory: string, sources: BundledSource[]): PackageLicence[] {
+/** One entry per license file, or one entry with a `fallbackNotice`. */
+function readPackageLicenses(directory: string, sources: BundledSource[]): PackageLicense[] {
   const absoluteDirectory = path.join(PROJECT_DIRECTORY, directory);
   const manifest = readJson<Manifest>(path.join(absoluteDirectory, 'package.json'));
   const { name, license } = manifest;
   if (license === undefined) throw new Error(`package.json of ${name} has no license field`);
   const fileTexts = readdirSync(absoluteDirectory)
-    .filter((fileName) => LICENCE_FILE_NAME.test(fileName))
+    .filter((fileName) => LICENSE_FILE_NAME.test(fileName))
     .map((fileName) => readFileSync(path.join(absoluteDirectory, fileName), 'utf8'));
   if (fileTexts.length > 0) {
-    return fileTexts.map((fileText) => ({ name, licenceId: license, fileText }));
+    return fileTexts.map((fileText) => ({ name, licenseId: license, fileText }));
   }
   const [headerNotice] = sources
     .filter(({ packageDirectory }) => packageDirectory === directory)
     .flatMap(({ content }) => HEADER_NOTICE.exec(content)?.[0] ?? []);
-  return [{ name, licenceId: license, fallbackNotice: headerNotice ?? describeOrigin(manifest) }];
+  return [{ name, licenseId: license, fallbackNotice: headerNotice ?? describeOrigin(manifest) }];
 }
 
 const sources = listBundledSources();
-const licences = createLicenceList(
-  listPackageDirectories(sources).flatMap((directory) => readPackageLicences(directory, sources)),
+const licenses = createLicenseList(
+  listPackageDirectories(sources).flatMap((directory) => readPackageLicenses(directory, sources)),
 );
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(licences, null, 2)}\n`);
-const packageCount = licences.flatMap((licence) => licence.packages).length;
-console.log(`Wrote ${licences.length} licence texts for ${packageCount} packages`);
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(licenses, null, 2)}\n`);
+const packageCount = licenses.flatMap((license) => license.packages).length;
+console.log(`Wrote ${licenses.length} license texts for ${packageCount} packages`);

@@ -1,1 +1,0 @@
-export { LicencesScreen as default } from '../../features/about/licences-screen';
