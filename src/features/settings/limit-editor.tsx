@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '../../components/button';
-import { ConfirmDialog } from '../../components/confirm-dialog';
 import { Screen } from '../../components/screen';
 import { CompactHeader } from '../../components/screen-header';
+import { DiscardDialog } from '../shell/discard-dialog';
 import { useDiscardGuard } from '../shell/use-discard-guard';
 
 interface LimitEditorProps {
@@ -36,15 +36,7 @@ export function LimitEditor({
       footer={<Button label="Save" isDisabled={!hasChanges || hasError} onPress={saveChanges} />}
     >
       {children}
-      <ConfirmDialog
-        isVisible={guard.isAsking}
-        title="Discard your changes?"
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={guard.confirmDiscard}
-        onCancel={guard.cancelDiscard}
-      />
+      <DiscardDialog guard={guard} message="Your settings stay as they were." />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation, useRouter } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-interface DiscardGuard {
+export interface DiscardGuard {
   isAsking: boolean;
   confirmDiscard: () => void;
   cancelDiscard: () => void;

@@ -5,7 +5,6 @@ import { type ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/button';
 import { Card } from '../../../components/card';
-import { ConfirmDialog } from '../../../components/confirm-dialog';
 import { InlineMessage } from '../../../components/inline-message';
 import { ListSection, Section } from '../../../components/list-section';
 import { SceneIconBadge } from '../../../components/scene-icon-badge';
@@ -19,12 +18,13 @@ import { createId } from '../../../storage/app-store';
 import { addScene, updateScene } from '../../../storage/scenes';
 import { spacing } from '../../../theme/metrics';
 import { useSession } from '../../runtime/runtime-context';
+import { DiscardDialog } from '../../shell/discard-dialog';
+import { useDiscardGuard } from '../../shell/use-discard-guard';
 import { useDeleteScene } from '../use-scene-commands';
 import { useSceneEnvironment, useScenes } from '../use-scenes';
 import { IconPicker } from './icon-picker';
 import { InputRow } from './input-row';
 import { SoundRows } from './sound-rows';
-import { useDiscardGuard } from '../../shell/use-discard-guard';
 import { VolumeField } from './volume-field';
 import { Zone2Section } from './zone2-section';
 
@@ -141,15 +141,10 @@ export function SceneForm({ storedSceneId, initialFields }: SceneFormProps): Rea
           style={styles.deleteButton}
         />
       )}
-      <ConfirmDialog
-        isVisible={guard.isAsking}
-        title={isNew ? 'Discard this scene?' : 'Discard your changes?'}
+      <DiscardDialog
+        guard={guard}
+        title={isNew ? 'Discard this scene?' : undefined}
         message={isNew ? 'It hasn’t been saved yet.' : 'The scene stays as it was.'}
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={guard.confirmDiscard}
-        onCancel={guard.cancelDiscard}
       />
     </Screen>
   );
