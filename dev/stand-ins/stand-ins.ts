@@ -42,6 +42,7 @@ export class StandIns {
   nextPickedFile: PickedFile | null = null;
   copiedText: string | null = null;
   systemSettingsOpenCount = 0;
+  is24HourClock = true;
   readonly services: Services;
 
   constructor({ persistence = new MemoryPersistence(), simulator }: StandInOptions = {}) {
@@ -73,6 +74,8 @@ export class StandIns {
       },
       haptics: { playStep: () => {}, playLimit: () => {} },
       deviceInfo: { appVersion: '1.0.0', phoneModel: 'Preview', systemVersion: 'Browser' },
+      operatingSystem: 'ios',
+      is24HourClock: () => this.is24HourClock,
       copyText: (text) => Promise.resolve(void (this.copiedText = text)),
       openSystemSettings: () => Promise.resolve(void (this.systemSettingsOpenCount += 1)),
     };

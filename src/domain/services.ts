@@ -64,6 +64,8 @@ export interface Haptics {
   playLimit: () => void;
 }
 
+export type OperatingSystem = 'ios' | 'android';
+
 export interface DeviceInfo {
   appVersion: string;
   phoneModel: string;
@@ -88,6 +90,10 @@ export interface Services extends CoreServices {
   fileSharing: FileSharing;
   haptics: Haptics;
   deviceInfo: DeviceInfo;
+  /** Selects the instructions that differ between the two systems. */
+  operatingSystem: OperatingSystem;
+  /** The phone's 24-hour switch, which `Intl` ignores. */
+  is24HourClock: () => boolean;
   copyText: (text: string) => Promise<void>;
   openSystemSettings: () => Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { addSimulatedReceiver } from '../../dev/sample-data';
 import { MODELS } from '../../src/demo/models';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
@@ -108,4 +109,11 @@ test('while another app has the receiver, says what is missing and shows the des
   });
   expect(screen.getByText(/Close the other app/)).toBeOnTheScreen();
   expect(screen.getByText('AV receiver')).toBeOnTheScreen();
+});
+
+test('asks the new receiver after a switch', async () => {
+  const { runtime, store, standIns } = await openReport();
+  act(() => runtime.selectReceiver(addSimulatedReceiver(store, standIns.study)));
+  await waitForReport();
+  expect(screen.getByLabelText('Receiver, Marantz NR1711')).toBeOnTheScreen();
 });

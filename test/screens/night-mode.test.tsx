@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { adjustControl, pressButton, setSwitch } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
@@ -108,4 +108,12 @@ test('keeps the schedule after a restart', async () => {
   await pressButton('Save');
   await restartApp(app, '/settings');
   expect(screen.getByText('22:30 to 06:45')).toBeOnTheScreen();
+});
+
+test('follows the 24-hour switch of the phone after a return to the foreground', async () => {
+  const { standIns } = await saveDefaultSchedule(12);
+  act(() => standIns.isForeground.setState(false));
+  standIns.is24HourClock = false;
+  act(() => standIns.isForeground.setState(true));
+  expect(screen.getByText(/^10:00\sPM to 7:00\sAM$/)).toBeOnTheScreen();
 });

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
 
 import { addSimulatedReceiver } from '../../dev/sample-data';
 import { MODELS } from '../../src/demo/models';
 import { listReceivers } from '../../src/storage/receivers';
-import { adjustControl, pressButton, setSwitch } from '../support/controls';
+import { adjustControl, chooseRadio, pressButton, setSwitch } from '../support/controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 import { changeLimit, restartApp } from '../support/settings-actions';
 
@@ -90,6 +89,13 @@ describe('the volume limit', () => {
     expect(screen.getByRole('button', { name: 'Volume limit, −10 dB' })).toBeOnTheScreen();
   });
 
+  test('drops an unsaved change when another receiver becomes active', async () => {
+    const { runtime, store, standIns } = await renderSettings({ initialUrl: '/volume-limit' });
+    adjustControl('Volume limit', 4);
+    act(() => runtime.selectReceiver(addSimulatedReceiver(store, standIns.study)));
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   test('counts the scenes above it', async () => {
     const scenes = [70, 70, 60].map((volumeRaw) => ({ volumeRaw }));
     await renderSettings({ initialUrl: '/volume-limit', scenes });
@@ -156,19 +162,24 @@ describe('the information pages', () => {
     expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
   });
 
-  test('a package opens its copyright line and licence text', async () => {
+  test('a package opens its copyright line and license text', async () => {
     await renderSettings({ initialUrl: '/about' });
     await pressButton('Open-source licenses');
     await pressButton('react, MIT');
     expect(screen.getByText(/^Copyright \(c\) Meta.*Permission is hereby/s)).toBeOnTheScreen();
   });
 
-  test('the widget help describes this platform', async () => {
-    const [topic, expected] =
-      Platform.OS === 'android' ? ['Tiles', 'Quick Settings'] : ['Controls', 'Control Center'];
-    await renderSettings();
-    await pressButton(/^Widgets and/);
-    fireEvent.press(screen.getByRole('radio', { name: topic }));
-    expect(screen.getByText(expected)).toBeOnTheScreen();
-  });
+  test.each([
+    { operatingSystem: 'ios', topic: 'Controls', expected: 'Control Center' },
+    { operatingSystem: 'android', topic: 'Tiles', expected: 'Quick Settings' },
+  ] as const)(
+    'the widget help for $operatingSystem describes $expected',
+    async ({ operatingSystem, topic, expected }) => {
+      const { standIns } = await renderSettings();
+      standIns.services.operatingSystem = operatingSystem;
+      await pressButton(/^Widgets and/);
+      chooseRadio(topic);
+      expect(screen.getByText(expected)).toBeOnTheScreen();
+    },
+  );
 });

@@ -44,7 +44,6 @@ export const SCENARIOS: Scenario[] = [
     simulator: { model: MODELS.nr1711 },
     arrangeState: showAllQueries,
   },
-  { name: 'diagnostics-queries-small-phone', device: 'smallPhone', arrangeState: showAllQueries },
   {
     name: 'diagnostics-capabilities',
     arrangeState: async (driver) => {

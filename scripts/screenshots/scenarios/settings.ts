@@ -28,6 +28,11 @@ async function openHelpTopic(driver: PreviewDriver, name: string): Promise<void>
   await driver.page.getByRole('radio', { name }).click();
 }
 
+async function openAndroidHelp(driver: PreviewDriver): Promise<void> {
+  await driver.page.evaluate(() => void (preview.standIns.services.operatingSystem = 'android'));
+  await openPage(driver, '/widgets-help');
+}
+
 export const SCENARIOS: Scenario[] = [
   { name: 'settings', arrangeState: (driver) => openPage(driver, '/settings') },
   {
@@ -40,12 +45,17 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'settings-tablet',
+    device: 'tablet',
+    arrangeState: (driver) => openPage(driver, '/settings'),
+  },
+  {
     name: 'volume-limit',
     simulator: { volumeLimitsRaw: { main: 75, zone2: 60 } },
     arrangeState: (driver) => openPage(driver, '/volume-limit'),
   },
   { name: 'night-mode-schedule', arrangeState: openSchedule },
-  { name: 'night-mode-small-phone', device: 'smallPhone', arrangeState: openSchedule },
+  { name: 'night-mode-large-text', fontScale: 2, arrangeState: openSchedule },
   { name: 'backup', arrangeState: (driver) => openPage(driver, '/backup') },
   { name: 'backup-fresh-install', arrangeState: (driver) => driver.openRoute('/backup') },
   {
@@ -72,18 +82,17 @@ export const SCENARIOS: Scenario[] = [
   },
   { name: 'tip-jar', arrangeState: (driver) => openPage(driver, '/tip-jar') },
   { name: 'tip-jar-thanks', arrangeState: (driver) => purchaseTip(driver, 'purchased') },
-  { name: 'tip-jar-pending', arrangeState: (driver) => purchaseTip(driver, 'pending') },
   { name: 'tip-jar-unavailable', arrangeState: (driver) => purchaseTip(driver, 'unavailable') },
   { name: 'about', arrangeState: (driver) => openPage(driver, '/about') },
-  { name: 'licences', arrangeState: (driver) => openPage(driver, '/licences') },
   {
-    name: 'licences-text',
+    name: 'licenses-text',
     arrangeState: async (driver) => {
-      await openPage(driver, '/licences');
+      await openPage(driver, '/licenses');
       await driver.pressButton('@babel/runtime, MIT');
     },
   },
   { name: 'widgets-help', arrangeState: (driver) => openPage(driver, '/widgets-help') },
   { name: 'widgets-help-controls', arrangeState: (driver) => openHelpTopic(driver, 'Controls') },
+  { name: 'widgets-help-android', arrangeState: openAndroidHelp },
   { name: 'widgets-help-siri', arrangeState: (driver) => openHelpTopic(driver, 'Siri') },
 ];

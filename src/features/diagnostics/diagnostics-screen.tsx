@@ -16,6 +16,7 @@ import { CompactHeader } from '../../components/screen-header';
 import { Text } from '../../components/text';
 import { spacing } from '../../theme/metrics';
 import { useServices } from '../runtime/runtime-context';
+import { ResetOnReceiverSwitch } from '../shell/reset-on-receiver-switch';
 import { ConditionBanner } from './condition-banner';
 import { PurposeCard } from './purpose-card';
 import { ReportSections } from './report-sections';
@@ -48,7 +49,7 @@ function ShareButton({ report }: { report: DiagnosticReport | null }): ReactElem
   );
 }
 
-export function DiagnosticsScreen(): ReactElement {
+function ReportPreview(): ReactElement {
   const { report, progress } = useDiagnosticReport();
   return (
     <Screen
@@ -69,6 +70,14 @@ export function DiagnosticsScreen(): ReactElement {
         <ReportSections report={report} />
       )}
     </Screen>
+  );
+}
+
+export function DiagnosticsScreen(): ReactElement {
+  return (
+    <ResetOnReceiverSwitch>
+      <ReportPreview />
+    </ResetOnReceiverSwitch>
   );
 }
 

@@ -2,6 +2,7 @@ import type { DiagnosticReport } from '../../actions/diagnostics/diagnostic-repo
 import { getDefaultInputName } from '../../domain/inputs';
 import type { Capabilities } from '../../domain/receiver';
 import { RECEIVER_SETTINGS } from '../../domain/receiver-settings';
+import { formatModel } from '../receivers/format-capabilities';
 import { MODE_LABELS } from '../receivers/receiver-caption';
 
 type Description = NonNullable<DiagnosticReport['description']>;
@@ -43,13 +44,9 @@ function listFeatures(facts: Partial<Capabilities> | Description): string[] {
   );
 }
 
-function formatModel({ brand, modelCode }: Pick<Description, 'brand' | 'modelCode'>): string {
-  return modelCode === null ? 'Unknown' : [brand, modelCode].filter(Boolean).join(' ');
-}
-
 export function listSummaryRows({ app, receiver }: DiagnosticReport): ReportRow[] {
   return [
-    { title: 'Receiver', value: formatModel(receiver) },
+    { title: 'Receiver', value: formatModel(receiver) ?? 'Unknown' },
     { title: 'Support', value: MODE_LABELS[receiver.mode] },
     { title: 'App version', value: app.appVersion },
     { title: 'Phone', value: `${app.phoneModel}, ${app.systemVersion}` },
@@ -74,7 +71,7 @@ export function listCapabilityRows(capabilities: Capabilities): ReportRow[] {
 export function listDescriptionRows(description: Description): ReportRow[] {
   const { category, zoneCount, volumeMaxRaw, inputCodes } = description;
   return [
-    { title: 'Model', value: formatModel(description) },
+    { title: 'Model', value: formatModel(description) ?? 'Unknown' },
     { title: 'Type', value: category === null ? 'Unknown' : CATEGORY_LABELS[category] },
     { title: 'Zones', value: String(zoneCount ?? 'Unknown') },
     { title: 'Highest volume', value: String(volumeMaxRaw ?? 'Unknown') },

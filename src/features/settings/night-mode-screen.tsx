@@ -9,6 +9,7 @@ import { getZoneLimit } from '../../domain/volume-limits';
 import { getPreferences, updatePreferences } from '../../storage/preferences';
 import { useRuntime } from '../runtime/runtime-context';
 import { useReceiver, useVolumeUnit } from '../runtime/use-stored';
+import { ResetOnReceiverSwitch } from '../shell/reset-on-receiver-switch';
 import { LimitCard } from './limit-card';
 import { LimitEditor } from './limit-editor';
 import { ScheduleSection } from './schedule-section';
@@ -27,7 +28,7 @@ function LowerLimitNote({ nightCeilingRaw }: { nightCeilingRaw: number }): React
   );
 }
 
-export function NightModeScreen(): ReactElement {
+function NightModeEditor(): ReactElement {
   const { store } = useRuntime();
   const saveCeilings = useSaveCeilings();
   const { nightCeilingRaw: savedRaw } = useCeilings();
@@ -71,5 +72,13 @@ export function NightModeScreen(): ReactElement {
         onChange={setEditedSchedule}
       />
     </LimitEditor>
+  );
+}
+
+export function NightModeScreen(): ReactElement {
+  return (
+    <ResetOnReceiverSwitch>
+      <NightModeEditor />
+    </ResetOnReceiverSwitch>
   );
 }

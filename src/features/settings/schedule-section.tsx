@@ -8,7 +8,7 @@ import { Stepper } from '../../components/stepper';
 import { SwitchRow } from '../../components/switch-row';
 import { MINUTES_PER_DAY, type NightSchedule } from '../../domain/night-mode';
 import { formatMinuteOfDay } from './night-schedule-text';
-import { useIs24HourClock } from './use-limit-settings';
+import { useIs24HourClock } from './use-is-24-hour-clock';
 
 const TIME_STEP_MINUTES = 15;
 

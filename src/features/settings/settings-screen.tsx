@@ -13,34 +13,34 @@ import { Screen } from '../../components/screen';
 import { LargeHeader } from '../../components/screen-header';
 import { ReceiverListSection } from '../receivers/receiver-list-section';
 import { useServices } from '../runtime/runtime-context';
-import { WIDGETS_HELP_TITLE } from '../widgets-help/help-topics';
+import { WIDGETS_HELP } from '../widgets-help/help-topics';
 import { VolumeSection } from './volume-section';
 
 export function SettingsScreen(): ReactElement {
-  const { deviceInfo } = useServices();
+  const { deviceInfo, operatingSystem } = useServices();
   return (
     <Screen header={<LargeHeader title="Settings" />}>
       <ReceiverListSection />
       <VolumeSection />
       <ListSection header="More">
-        <ListRow title="Console" icon={Terminal} onPress={() => router.push('/console')} />
+        <ListRow title="Console" icon={Terminal} onPress={() => router.navigate('/console')} />
         <ListRow
           title="Share diagnostic report"
           icon={Share}
-          onPress={() => router.push('/diagnostics')}
+          onPress={() => router.navigate('/diagnostics')}
         />
         <ListRow
-          title={WIDGETS_HELP_TITLE}
+          title={WIDGETS_HELP[operatingSystem].title}
           icon={LayoutGrid}
-          onPress={() => router.push('/widgets-help')}
+          onPress={() => router.navigate('/widgets-help')}
         />
-        <ListRow title="Backup" icon={Archive} onPress={() => router.push('/backup')} />
-        <ListRow title="Tip jar" icon={Heart} onPress={() => router.push('/tip-jar')} />
+        <ListRow title="Backup" icon={Archive} onPress={() => router.navigate('/backup')} />
+        <ListRow title="Tip jar" icon={Heart} onPress={() => router.navigate('/tip-jar')} />
         <ListRow
           title="About"
           value={deviceInfo.appVersion}
           icon={Info}
-          onPress={() => router.push('/about')}
+          onPress={() => router.navigate('/about')}
         />
       </ListSection>
     </Screen>

@@ -1,5 +1,3 @@
-import { useCalendars } from 'expo-localization';
-
 import { useToast } from '../../components/toast';
 import type { NightSchedule } from '../../domain/night-mode';
 import type { VolumeCeilings } from '../../domain/volume';
@@ -37,9 +35,4 @@ export function useNightSchedule(): NightSchedule {
 export function useLimitOwnerName(): string | undefined {
   const name = useReceiver((receiver) => receiver.name);
   return useStored((store) => listReceivers(store).length > 1) ? name : undefined;
-}
-
-/** `Intl` alone follows the locale, not the phone's 24-hour switch. */
-export function useIs24HourClock(): boolean {
-  return useCalendars()[0].uses24hourClock === true;
 }

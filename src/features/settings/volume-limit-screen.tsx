@@ -5,6 +5,7 @@ import { ListRow } from '../../components/list-row';
 import { ListSection, Section } from '../../components/list-section';
 import { convertRawToDb } from '../../domain/volume';
 import { useReceiver, useVolumeUnit } from '../runtime/use-stored';
+import { ResetOnReceiverSwitch } from '../shell/reset-on-receiver-switch';
 import { LimitCard } from './limit-card';
 import { LimitEditor } from './limit-editor';
 import { listReceiverLimits } from './limit-notes';
@@ -26,7 +27,7 @@ function ReceiverLimitSection(): ReactElement | null {
   );
 }
 
-export function VolumeLimitScreen(): ReactElement {
+function VolumeLimitEditor(): ReactElement {
   const { ceilingRaw: savedRaw } = useCeilings();
   const saveCeilings = useSaveCeilings();
   const hasDbScale = useReceiver((receiver) => receiver.capabilities.hasDbScale);
@@ -43,12 +44,20 @@ export function VolumeLimitScreen(): ReactElement {
           {hasDbScale && convertRawToDb(ceilingRaw) > 0 && (
             <InlineMessage
               tone="warning"
-              message="That’s louder than a cinema. It can harm your hearing and your speakers."
+              message="That’s louder than a movie theater. It can harm your hearing and your speakers."
             />
           )}
         </LimitCard>
       </Section>
       <ReceiverLimitSection />
     </LimitEditor>
+  );
+}
+
+export function VolumeLimitScreen(): ReactElement {
+  return (
+    <ResetOnReceiverSwitch>
+      <VolumeLimitEditor />
+    </ResetOnReceiverSwitch>
   );
 }

@@ -25,12 +25,8 @@ import {
   useVolumeUnit,
 } from '../runtime/use-stored';
 import { formatMinuteOfDay, formatNightRange, getNextSwitchMinute } from './night-schedule-text';
-import {
-  useCeilings,
-  useIs24HourClock,
-  useLimitOwnerName,
-  useNightSchedule,
-} from './use-limit-settings';
+import { useIs24HourClock } from './use-is-24-hour-clock';
+import { useCeilings, useLimitOwnerName, useNightSchedule } from './use-limit-settings';
 
 const CONTROL_STYLE_OPTIONS = [
   { value: 'dial', label: 'Dial' },
@@ -79,7 +75,7 @@ function LimitRows(): ReactElement {
         subtitle={ownerName}
         value={formatVolume(ceilingRaw, unit)}
         icon={ShieldCheck}
-        onPress={() => router.push('/volume-limit')}
+        onPress={() => router.navigate('/volume-limit')}
       />
       <NightModeRow />
       <ListRow
@@ -87,7 +83,7 @@ function LimitRows(): ReactElement {
         subtitle={[ownerName, scheduleText].filter(Boolean).join('\n')}
         value={formatVolume(nightCeilingRaw, unit)}
         icon={Volume1}
-        onPress={() => router.push('/night-mode')}
+        onPress={() => router.navigate('/night-mode')}
       />
     </>
   );
@@ -112,7 +108,7 @@ export function VolumeSection(): ReactElement {
       <LimitRows />
       <SwitchRow
         title="Volume Guard"
-        subtitle="Turns it down if another remote passes the limit while the app is open"
+        subtitle="Lowers any volume above the limit while the app is open"
         icon={ShieldAlert}
         isOn={isVolumeGuardOn}
         onChange={(isOn) => updatePreferences(store, { isVolumeGuardOn: isOn })}

@@ -9,9 +9,11 @@ import Timer from 'lucide-react-native/icons/timer';
 import ToggleRight from 'lucide-react-native/icons/toggle-right';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import Workflow from 'lucide-react-native/icons/workflow';
-import { Platform } from 'react-native';
 
-export type PreviewKind = 'widgets' | 'controls' | 'tiles' | 'phrases' | 'shortcuts';
+import type { OperatingSystem } from '../../domain/services';
+
+export type PreviewKind =
+  'iosWidgets' | 'androidWidgets' | 'controls' | 'tiles' | 'phrases' | 'shortcuts';
 
 interface HelpTopic {
   label: string;
@@ -19,11 +21,13 @@ interface HelpTopic {
   instructions: { icon: LucideIcon; title: string; subtitle: string }[];
 }
 
-/** Keep in step with `targets/widgets/` and `native/ios/`. */
-const IOS_TOPICS: [HelpTopic, ...HelpTopic[]] = [
+type HelpTopics = [HelpTopic, ...HelpTopic[]];
+
+/** Must match `targets/widgets/` and `native/ios/`. */
+const IOS_TOPICS: HelpTopics = [
   {
     label: 'Widgets',
-    previewKind: 'widgets',
+    previewKind: 'iosWidgets',
     instructions: [
       {
         icon: LayoutGrid,
@@ -95,11 +99,11 @@ const IOS_TOPICS: [HelpTopic, ...HelpTopic[]] = [
   },
 ];
 
-/** Keep in step with `src/widgets/android/` and `native/android/`. */
-const ANDROID_TOPICS: [HelpTopic, ...HelpTopic[]] = [
+/** Must match `src/widgets/android/` and `native/android/`. */
+const ANDROID_TOPICS: HelpTopics = [
   {
     label: 'Widgets',
-    previewKind: 'widgets',
+    previewKind: 'androidWidgets',
     instructions: [
       {
         icon: LayoutGrid,
@@ -140,9 +144,10 @@ const ANDROID_TOPICS: [HelpTopic, ...HelpTopic[]] = [
   },
 ];
 
-export const HELP_TOPICS = Platform.OS === 'android' ? ANDROID_TOPICS : IOS_TOPICS;
-export const WIDGETS_HELP_TITLE =
-  Platform.OS === 'android' ? 'Widgets and tiles' : 'Widgets and voice';
+export const WIDGETS_HELP: Record<OperatingSystem, { title: string; topics: HelpTopics }> = {
+  ios: { title: 'Widgets and voice', topics: IOS_TOPICS },
+  android: { title: 'Widgets and tiles', topics: ANDROID_TOPICS },
+};
 
 /** Each one fills in a phrase of `native/ios/ReceiverShortcuts.swift`. */
 export const SIRI_PHRASES = [

@@ -3,7 +3,7 @@ import Popcorn from 'lucide-react-native/icons/popcorn';
 import Power from 'lucide-react-native/icons/power';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Card } from '../../components/card';
@@ -78,13 +78,14 @@ function ControlsPreview({ controls }: { controls: typeof CONTROLS }): ReactElem
 export function TopicPreview({ kind }: { kind: PreviewKind }): ReactElement {
   const styles = useStyles(createStyles);
   switch (kind) {
-    case 'widgets':
+    case 'iosWidgets':
+    case 'androidWidgets':
       return (
         <Wallpaper label="Example widgets with scenes, the volume, power and mute">
           <SceneGridDrawing />
           <View style={styles.smallWidgets}>
             <RemoteDrawing />
-            {Platform.OS !== 'android' && <SceneDrawing />}
+            {kind === 'iosWidgets' && <SceneDrawing />}
           </View>
         </Wallpaper>
       );
@@ -119,9 +120,9 @@ export function TopicPreview({ kind }: { kind: PreviewKind }): ReactElement {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    wallpaper: { alignItems: 'center', paddingVertical: spacing.xl },
+    wallpaper: { alignItems: 'center', paddingVertical: spacing.xl, paddingHorizontal: spacing.sm },
     drawing: { width: '100%', maxWidth: MAX_DRAWING_WIDTH, gap: spacing.gap },
-    smallWidgets: { flexDirection: 'row', justifyContent: 'space-between' },
+    smallWidgets: { flexDirection: 'row', justifyContent: 'center', gap: spacing.gap },
     controls: { flexDirection: 'row', justifyContent: 'space-around', paddingVertical: spacing.md },
     control: { alignItems: 'center', gap: spacing.sm },
     controlButton: {

@@ -34,7 +34,7 @@ export function SceneLabel({ name, icon }: ExampleScene): ReactElement {
   const appearance = getSceneIconAppearance(icon);
   return (
     <View style={styles.sceneLabel}>
-      <Icon icon={appearance.icon} color={appearance.color} size={17} />
+      <Icon icon={appearance.icon} color={appearance.color} size={16} />
       <DrawnText variant="captionStrong" style={styles.shrinking}>
         {name}
       </DrawnText>
@@ -109,7 +109,12 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.card,
       backgroundColor: colors.background,
     },
-    smallWidget: { width: '48%', minHeight: SMALL_WIDGET_HEIGHT, justifyContent: 'space-between' },
+    smallWidget: {
+      flex: 1,
+      maxWidth: '50%',
+      minHeight: SMALL_WIDGET_HEIGHT,
+      justifyContent: 'space-between',
+    },
     row: {
       flexDirection: 'row',
       alignItems: 'center',
@@ -121,11 +126,12 @@ const createStyles = ({ colors }: Theme) =>
     sceneTile: {
       flexGrow: 1,
       flexBasis: '40%',
-      padding: spacing.gap,
+      paddingVertical: spacing.gap,
+      paddingHorizontal: spacing.sm,
       borderRadius: radii.small,
       backgroundColor: colors.surfaceRaised,
     },
-    sceneLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    sceneLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     buttons: { flexDirection: 'row', justifyContent: 'space-between' },
     roundButton: {
       width: ROUND_BUTTON_SIZE,

@@ -7,21 +7,21 @@ import { Screen } from '../../components/screen';
 import { CompactHeader } from '../../components/screen-header';
 import { SegmentedControl } from '../../components/segmented-control';
 import { getDefaultReceiver } from '../../storage/receivers';
+import { useServices } from '../runtime/runtime-context';
 import { useStored } from '../runtime/use-stored';
-import { HELP_TOPICS, WIDGETS_HELP_TITLE } from './help-topics';
+import { WIDGETS_HELP } from './help-topics';
 import { TopicPreview } from './topic-preview';
-
-const TOPIC_OPTIONS = HELP_TOPICS.map(({ label }, index) => ({ value: index, label }));
 
 export function WidgetsHelpScreen(): ReactElement {
   const receiverName = useStored((store) => getDefaultReceiver(store)?.name ?? '');
+  const { title, topics } = WIDGETS_HELP[useServices().operatingSystem];
   const [topicIndex, setTopicIndex] = useState(0);
-  const topic = HELP_TOPICS[topicIndex] ?? HELP_TOPICS[0];
+  const topic = topics[topicIndex] ?? topics[0];
   return (
-    <Screen header={<CompactHeader title={WIDGETS_HELP_TITLE} onBack={() => router.back()} />}>
+    <Screen header={<CompactHeader title={title} onBack={() => router.back()} />}>
       <SegmentedControl
         label="Topic"
-        options={TOPIC_OPTIONS}
+        options={topics.map(({ label }, index) => ({ value: index, label }))}
         value={topicIndex}
         onChange={setTopicIndex}
       />
