@@ -23,10 +23,10 @@ test.each([
   { text: '::1', cause: 'four numbers' },
   { text: 'receiver.local', cause: 'four numbers' },
   { text: '000.000.000.000', cause: 'hasn’t joined the network' },
-  { text: '255.255.255.255', cause: 'broadcast' },
-  { text: '224.0.0.251', cause: 'multicast' },
-  { text: '239.255.255.250', cause: 'multicast' },
-  { text: '255.255.255.0', cause: 'reserved' },
+  { text: '224.0.0.251', cause: 'No receiver can have' },
+  { text: '239.255.255.250', cause: 'No receiver can have' },
+  { text: '255.255.255.0', cause: 'subnet mask' },
+  { text: '0.1.2.3', cause: 'No receiver can have' },
 ])('refuses "$text" with the cause "$cause"', ({ text, cause }) => {
   expect(parseIpAddress(text)).toEqual({ error: expect.stringContaining(cause) });
 });

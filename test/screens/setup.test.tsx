@@ -46,6 +46,21 @@ describe('search', () => {
     expect(screen.getByRole('button', { name: /^Living Room/ })).toBeOnTheScreen();
   });
 
+  test.each([
+    { operatingSystem: 'ios', expected: 1 },
+    { operatingSystem: 'android', expected: 0 },
+  ] as const)(
+    'has $expected Local Network hints on $operatingSystem',
+    async ({ operatingSystem, expected }) => {
+      const { standIns, simulator } = await renderApp();
+      standIns.services.operatingSystem = operatingSystem;
+      simulator.setPluggedIn(false);
+      standIns.study.setPluggedIn(false);
+      await advanceTime(DISCOVERY_DURATION_MS);
+      expect(screen.queryAllByText('Allow Local Network access')).toHaveLength(expected);
+    },
+  );
+
   test('offers a backup import on a fresh install', async () => {
     await renderApp();
     await pressButton('Restore from a backup');
@@ -169,6 +184,12 @@ describe('manual address', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/four numbers/);
   });
 
+  test('offers no test of an invalid address', async () => {
+    await renderApp({ initialUrl: '/setup/address' });
+    typeAddress('192.168.1.300');
+    expect(screen.getByRole('button', { name: 'Test connection' })).toBeDisabled();
+  });
+
   test('disables Save when the address changes after a pass', async () => {
     await renderAddressStep();
     await testAddress('192.168.1.42');
@@ -177,7 +198,7 @@ describe('manual address', () => {
   });
 
   test.each([
-    { conditions: { isPermissionDenied: true }, expected: 'Local Network is off' },
+    { conditions: { isPermissionDenied: true }, expected: 'Local Network access is off' },
     { conditions: { isOnWifi: false }, expected: 'Join the same Wi-Fi as your receiver.' },
   ])('names the cause "$expected"', async ({ conditions, expected }) => {
     const { standIns } = await renderAddressStep();

@@ -43,6 +43,7 @@ async function testAddress(
 export const SCENARIOS: Scenario[] = [
   { name: 'setup-found', arrangeState: waitForSearch },
   { name: 'setup-found-small-phone', device: 'smallPhone', arrangeState: waitForSearch },
+  { name: 'setup-found-landscape', device: 'landscapePhone', arrangeState: waitForSearch },
   {
     name: 'setup-nothing-found',
     arrangeState: async (driver) => {
@@ -55,7 +56,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'setup-permission-denied',
     arrangeState: async (driver) => {
       await setConditions(driver, { isPermissionDenied: true });
-      await driver.waitForText('Local Network is off');
+      await driver.waitForText('Local Network access is off');
     },
   },
   {
@@ -97,10 +98,6 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'setup-address-invalid',
     arrangeState: (driver) => enterAddress(driver, '192.168.1.300'),
-  },
-  {
-    name: 'setup-address-unreachable',
-    arrangeState: (driver) => testAddress(driver, '192.168.1.99', 'Receiver unreachable'),
   },
   {
     name: 'setup-address-passed',

@@ -4,6 +4,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Screen } from '../../components/screen';
@@ -14,6 +15,7 @@ import { useToast } from '../../components/toast';
 import type { Backup } from '../../storage/backup/backup-schema';
 import { importBackup } from '../../storage/backup/import-backup';
 import { listReceivers } from '../../storage/receivers';
+import { spacing } from '../../theme/metrics';
 import { useRuntime } from '../runtime/runtime-context';
 import { useStored } from '../runtime/use-stored';
 import { leaveScreen } from '../shell/leave-screen';
@@ -42,8 +44,8 @@ export function BackupScreen(): ReactElement {
     if (await storage.flushChanges()) showToast({ message: 'Backup imported.', tone: 'success' });
   }
 
-  const footer = (
-    <>
+  const buttons = (
+    <View style={styles.buttons}>
       {hasReceiver && (
         <Button
           label="Export a backup"
@@ -61,18 +63,14 @@ export function BackupScreen(): ReactElement {
         isDisabled={state.status === 'exporting'}
         onPress={chooseBackup}
       />
-    </>
+    </View>
   );
   return (
     <Screen
       header={
         <CompactHeader title="Backup" onBack={() => leaveScreen(hasReceiver ? '/' : '/setup')} />
       }
-      footer={footer}
     >
-      {state.status === 'failed' && (
-        <NoticeCard tone="danger" title={state.title} messages={[state.message]} />
-      )}
       {hasReceiver ? (
         <StatusView
           icon={Archive}
@@ -92,6 +90,10 @@ export function BackupScreen(): ReactElement {
           isCentered
         />
       )}
+      {state.status === 'failed' && (
+        <NoticeCard tone="danger" title={state.title} messages={[state.message]} />
+      )}
+      {buttons}
       {state.status === 'previewing' && (
         <ImportPreviewDialog
           backup={state.backup}
@@ -102,3 +104,5 @@ export function BackupScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: spacing.gap } });

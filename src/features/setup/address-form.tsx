@@ -11,11 +11,11 @@ import { TextField } from '../../components/text-field';
 import { parseIpAddress } from '../../domain/ip-address';
 import type { Receiver } from '../../domain/receiver';
 import { spacing } from '../../theme/metrics';
-import { useServices } from '../runtime/runtime-context';
 import { describePassedTest } from './describe-passed-test';
 import { FAILURE_APPEARANCES } from './failure-appearances';
 import { HintList } from './hint-list';
 import { isAddressPrefix } from './is-address-prefix';
+import { OpenSettingsButton } from './open-settings-button';
 import { PendingResults, TestResults } from './test-results';
 import { type FailureCause, type PassedTest, useConnectionTest } from './use-connection-test';
 
@@ -28,14 +28,11 @@ interface AddressFormProps {
 }
 
 function FailureDetails({ cause }: { cause: FailureCause }): ReactElement {
-  const { openSystemSettings } = useServices();
   return (
     <>
       <Banner tone="danger" {...FAILURE_APPEARANCES[cause]} />
       <HintList cause={cause} />
-      {cause === 'permissionDenied' && (
-        <Button variant="accent" label="Open Settings" onPress={() => void openSystemSettings()} />
-      )}
+      {cause === 'permissionDenied' && <OpenSettingsButton variant="accent" />}
     </>
   );
 }
@@ -78,6 +75,7 @@ export function AddressForm({
             label={test.status === 'failed' ? 'Try again' : 'Test'}
             spokenLabel={test.status === 'failed' ? undefined : 'Test connection'}
             isLoading={test.status === 'running'}
+            isDisabled={isErrorShown}
             onPress={submitAddress}
             style={styles.button}
           />

@@ -1,10 +1,13 @@
 import { router, useFocusEffect } from 'expo-router';
 import RadioReceiver from 'lucide-react-native/icons/radio-receiver';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/button';
+import { IconBadge } from '../../components/icon-badge';
+import { ListRow } from '../../components/list-row';
 import { ListSection } from '../../components/list-section';
 import { PressableBase } from '../../components/pressable-base';
 import { Screen } from '../../components/screen';
@@ -12,6 +15,7 @@ import { CompactHeader } from '../../components/screen-header';
 import { StatusView } from '../../components/status-view';
 import { Text } from '../../components/text';
 import { useAnnouncement } from '../../components/use-announcement';
+import { spacing } from '../../theme/metrics';
 import type { NetworkProblem } from '../connection/use-network-problem';
 import { useRuntime, useServices } from '../runtime/runtime-context';
 import { useObservable } from '../runtime/use-observable';
@@ -20,7 +24,11 @@ import { DemoButton } from './demo-button';
 import { DiscoveredReceiverRow } from './discovered-receiver-row';
 import { FAILURE_APPEARANCES } from './failure-appearances';
 import { HintList } from './hint-list';
+import { OpenSettingsButton } from './open-settings-button';
 import { ReceiverSearch, type SearchState } from './receiver-search';
+
+/** Keeps the link on one line at 320 pt. */
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 type SearchStatus = 'searching' | 'found' | 'nothingFound' | NetworkProblem;
 
@@ -63,7 +71,7 @@ function DiscoveryHeader(): ReactElement {
       onPress={() => router.navigate('/backup')}
       style={styles.backupLink}
     >
-      <Text variant="label" color="textSecondary">
+      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
         Restore from a backup
       </Text>
     </PressableBase>
@@ -80,20 +88,7 @@ export function DiscoveryScreen(): ReactElement {
   useFocusEffect(search.startSearch);
   useAnnouncement(status === 'found' ? appearance.message : appearance.title);
   return (
-    <Screen
-      header={<DiscoveryHeader />}
-      footer={
-        <>
-          <Button
-            variant="secondary"
-            label="Enter IP address"
-            onPress={() => router.navigate('/setup/address')}
-          />
-          <DemoButton />
-        </>
-      }
-      contentStyle={styles.content}
-    >
+    <Screen header={<DiscoveryHeader />}>
       <StatusView {...appearance}>
         {status === 'nothingFound' && <HintList cause={status} />}
         {receivers.length > 0 && (
@@ -101,20 +96,29 @@ export function DiscoveryScreen(): ReactElement {
             {receivers.map((receiver) => (
               <DiscoveredReceiverRow key={receiver.host} receiver={receiver} />
             ))}
+            {status === 'found' && (
+              <ListRow
+                leading={<IconBadge icon={RotateCw} />}
+                title="Search again"
+                tone="accent"
+                onPress={search.restartSearch}
+              />
+            )}
           </ListSection>
         )}
       </StatusView>
-      <View style={styles.nextStep}>
-        {status === 'permissionDenied' && (
-          <Button label="Open Settings" onPress={() => void services.openSystemSettings()} />
+      {/* Not a footer: in a short window, fixed buttons would cover the receivers. */}
+      <View style={styles.buttons}>
+        {status === 'permissionDenied' && <OpenSettingsButton />}
+        {(status === 'nothingFound' || status === 'noWifi') && (
+          <Button label="Search again" onPress={search.restartSearch} />
         )}
-        {status !== 'permissionDenied' && status !== 'searching' && (
-          <Button
-            variant={status === 'found' ? 'secondary' : 'primary'}
-            label="Search again"
-            onPress={search.restartSearch}
-          />
-        )}
+        <Button
+          variant="secondary"
+          label="Enter IP address"
+          onPress={() => router.navigate('/setup/address')}
+        />
+        <DemoButton />
       </View>
     </Screen>
   );
@@ -122,6 +126,5 @@ export function DiscoveryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   backupLink: { alignSelf: 'flex-end', justifyContent: 'center' },
-  content: { paddingBottom: 0 },
-  nextStep: { marginTop: 'auto' },
+  buttons: { marginTop: 'auto', gap: spacing.gap },
 });

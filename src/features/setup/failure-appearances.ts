@@ -30,7 +30,8 @@ export const FAILURE_APPEARANCES: Record<FailureCause, FailureAppearance> = {
   },
   permissionDenied: {
     icon: ShieldAlert,
-    title: 'Local Network is off',
-    message: 'Allow Local Network access, so that the app can reach your receiver.',
+    // The no-break spaces keep "off" from wrapping alone.
+    title: 'Local Network access\u00a0is\u00a0off',
+    message: 'Turn it on for this app, so that it can reach your receiver.',
   },
 };

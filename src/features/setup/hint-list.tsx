@@ -35,14 +35,19 @@ const OTHER_APP_HINT = {
   title: 'Close other remote apps',
   subtitle: 'A home automation system counts too',
 };
+const UNREACHABLE_HINTS = [WIFI_HINT, NETWORK_CONTROL_HINT, RESTART_HINT];
 
 /** What the user can do about `cause`. Renders nothing where its message says it all. */
 export function HintList({ cause }: { cause: FailureCause | 'nothingFound' }): ReactElement | null {
-  const { openSystemSettings } = useServices();
+  const { openSystemSettings, operatingSystem } = useServices();
   const permissionLink = { ...PERMISSION_HINT, onPress: () => void openSystemSettings() };
   const hintsByCause: Record<typeof cause, ListRowProps[]> = {
-    nothingFound: [permissionLink, WIFI_HINT, NETWORK_CONTROL_HINT],
-    unreachable: [WIFI_HINT, NETWORK_CONTROL_HINT, RESTART_HINT],
+    // Android has no Local Network setting for an app that targets an SDK below 37.
+    nothingFound:
+      operatingSystem === 'ios'
+        ? [permissionLink, WIFI_HINT, NETWORK_CONTROL_HINT]
+        : UNREACHABLE_HINTS,
+    unreachable: UNREACHABLE_HINTS,
     busy: [OTHER_APP_HINT, RESTART_HINT],
     noWifi: [],
     permissionDenied: [],
