@@ -177,8 +177,7 @@ describe('demo panel', () => {
   async function openDemoPanel() {
     const app = await renderApp();
     await startDemo();
-    await openRoute('/sheets/receivers');
-    await pressButton(/^Demo controls, /);
+    await pressButton('Demo controls');
     return { ...app, session: app.runtime.activeSession.getState()! };
   }
 

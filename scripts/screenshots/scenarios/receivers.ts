@@ -1,17 +1,13 @@
 import type { PreviewDriver } from '../../browser/preview-driver';
 import type { Scenario } from '../scenario';
 
-async function openActiveReceiver(driver: PreviewDriver): Promise<void> {
+async function openLivingRoom(driver: PreviewDriver): Promise<void> {
+  await driver.openHome();
   const receiverId = await driver.page.evaluate(
     () => preview.runtime.activeSession.getState()?.record.id,
   );
   await driver.openRoute(`/receivers/${receiverId}`);
   await driver.waitForText('About this receiver');
-}
-
-async function openLivingRoom(driver: PreviewDriver): Promise<void> {
-  await driver.openHome();
-  await openActiveReceiver(driver);
 }
 
 async function startDemo(driver: PreviewDriver): Promise<void> {
@@ -29,13 +25,6 @@ async function openDemoPanel(driver: PreviewDriver): Promise<void> {
 
 export const SCENARIOS: Scenario[] = [
   { name: 'receiver-details', arrangeState: openLivingRoom },
-  {
-    name: 'receiver-details-demo',
-    arrangeState: async (driver) => {
-      await startDemo(driver);
-      await openActiveReceiver(driver);
-    },
-  },
   {
     name: 'receiver-remove',
     arrangeState: async (driver) => {
@@ -61,9 +50,7 @@ export const SCENARIOS: Scenario[] = [
       await driver.pressButton(/^Study/);
       await driver.pressButton('Save');
       await driver.openRoute('/sheets/receivers');
-      await driver.page.getByRole('radio', { name: /^Demo receiver/ }).click();
-      await driver.openRoute('/sheets/receivers');
-      await driver.waitForText('Demo controls');
+      await driver.waitForText('Add receiver');
     },
   },
   { name: 'demo-panel', arrangeState: openDemoPanel },

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Network from 'lucide-react-native/icons/network';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
@@ -13,7 +14,6 @@ import { CompactHeader } from '../../components/screen-header';
 import { MAX_RECEIVER_NAME_LENGTH, type Receiver } from '../../domain/receiver';
 import { setDefaultReceiver, updateReceiver } from '../../storage/receivers';
 import { spacing } from '../../theme/metrics';
-import { DemoPanelRow } from '../demo/demo-panel-row';
 import { useRuntime } from '../runtime/runtime-context';
 import { usePreference } from '../runtime/use-stored';
 import { ReceiverFactsSection } from './receiver-facts-section';
@@ -29,10 +29,15 @@ export function ReceiverScreen({ receiver }: { receiver: Receiver }): ReactEleme
       header={<CompactHeader title={name} onBack={router.back} />}
       contentStyle={styles.content}
     >
-      <ListSection footer="The app opens with the default receiver. Widgets and voice control it too.">
+      <ListSection footer="The app opens with the default receiver, and widgets and shortcuts control it.">
         <ListRow icon={Pencil} title="Name" value={name} onPress={() => setIsRenaming(true)} />
         {mode === 'demo' ? (
-          <DemoPanelRow onPress={() => router.navigate('/sheets/demo-panel')} />
+          <ListRow
+            icon={FlaskConical}
+            title="Demo controls"
+            subtitle="Its knob, inputs and power cord"
+            onPress={() => router.navigate('/sheets/demo-panel')}
+          />
         ) : (
           <ListRow
             icon={Network}

@@ -5,9 +5,7 @@ import type { ReactElement } from 'react';
 import { ListRow } from '../../components/list-row';
 import { ListSection } from '../../components/list-section';
 import { Sheet } from '../../components/sheet';
-import { DemoPanelRow } from '../demo/demo-panel-row';
 import { useRuntime, useSession } from '../runtime/runtime-context';
-import { useReceiver } from '../runtime/use-stored';
 import { AddReceiverRow } from './add-receiver-row';
 import { useReceiverSummaries } from './use-receiver-summaries';
 
@@ -20,7 +18,6 @@ function openSetup(): void {
 export function ReceiverSwitcherSheet(): ReactElement {
   const runtime = useRuntime();
   const activeReceiverId = useSession().record.id;
-  const isDemoActive = useReceiver(({ mode }) => mode === 'demo');
   const receivers = useReceiverSummaries();
   return (
     <Sheet title="Receivers">
@@ -38,7 +35,6 @@ export function ReceiverSwitcherSheet(): ReactElement {
             }}
           />
         ))}
-        {isDemoActive && <DemoPanelRow onPress={() => router.replace('/sheets/demo-panel')} />}
         <AddReceiverRow onPress={openSetup} />
       </ListSection>
     </Sheet>
