@@ -1,4 +1,5 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import { type ReactElement, useEffect } from 'react';
 
@@ -11,6 +12,8 @@ export function RecoveryScreen({ error, retry }: ErrorBoundaryProps): ReactEleme
   useEffect(() => errorLog.appendError(`A screen threw ${String(error)}`), [error, errorLog]);
   return (
     <Screen>
+      {/* This screen replaces the root layout, which sets the status bar otherwise. */}
+      <StatusBar style="auto" />
       <StatusView
         icon={LifeBuoy}
         isCentered

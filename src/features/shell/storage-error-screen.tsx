@@ -40,7 +40,10 @@ export function StorageErrorScreen({ status }: { status: keyof typeof APPEARANCE
         message="You’ll set up your receiver and scenes again. The damaged file stays on this phone."
         confirmLabel="Start over"
         isDestructive
-        onConfirm={() => void storage.startOver()}
+        onConfirm={() => {
+          setIsConfirming(false);
+          void storage.startOver();
+        }}
         onCancel={() => setIsConfirming(false)}
       />
     </Screen>
