@@ -15,7 +15,7 @@ const LABEL_COLORS = {
 export type MarkVariant = keyof typeof LABEL_COLORS;
 
 interface ChannelMarkProps {
-  /** Filled, outlined or dashed, so that colour is not the only difference. */
+  /** Filled, outlined or dashed, so that color is not the only difference. */
   variant: MarkVariant;
   label?: string;
   style: StyleProp<ViewStyle>;

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BASE_SURROUND_CHANNELS } from '../../domain/channels';
 import { formatChannelNames } from '../../domain/signal-details';
 import { radii, spacing } from '../../theme/metrics';
 import { ChannelMark } from './channel-mark';
-
-const MAIN_CHANNELS = ['FL', 'C', 'FR', 'SW', 'SL', 'SR'];
 
 /** The channels of a 7.1 signal, with those that arrive filled. */
 export function ChannelStrip({ inputChannels }: { inputChannels: string[] }): ReactElement {
@@ -17,7 +16,7 @@ export function ChannelStrip({ inputChannels }: { inputChannels: string[] }): Re
       aria-label={`Channels that arrive: ${formatChannelNames(inputChannels)}`}
       style={styles.strip}
     >
-      {[...MAIN_CHANNELS, ...backChannels].map((channel) => (
+      {[...BASE_SURROUND_CHANNELS, ...backChannels].map((channel) => (
         <ChannelMark
           key={channel}
           variant={inputChannels.includes(channel) ? 'active' : 'inactive'}

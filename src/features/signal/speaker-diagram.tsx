@@ -5,7 +5,8 @@ import Svg, { Circle, Defs, Line, RadialGradient, Rect, Stop } from 'react-nativ
 
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
-import { formatChannelNames, getChannelLayer } from '../../domain/signal-details';
+import { BASE_SURROUND_CHANNELS, getChannelLayer } from '../../domain/channels';
+import { formatChannelNames } from '../../domain/signal-details';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { ChannelMark, type MarkVariant } from './channel-mark';
@@ -15,8 +16,6 @@ const CANVAS = { width: 312, height: 296, listenerX: 156, listenerY: 156 };
 const HORIZONTAL_MARGIN = 2 * (spacing.xl + spacing.lg);
 const MARK_SIZES = { earLevel: 36, subwoofer: 36, height: 32 };
 const LISTENER_SIZE = 26;
-/** Drawn dashed while they do not play, so that a stereo pair still has a room around it. */
-const REFERENCE_SPEAKERS = ['FL', 'C', 'FR', 'SW', 'SL', 'SR'];
 const LEGEND_LABELS: [MarkVariant, string][] = [
   ['active', 'Playing'],
   ['height', 'Playing from above'],
@@ -28,10 +27,11 @@ interface Mark extends Position {
   variant: MarkVariant;
 }
 
+/** Includes the inactive speakers of a 5.1 layout, so that a stereo pair has a frame of reference. */
 function listMarks(playingSpeakers: string[]): Mark[] {
   return Object.entries(SPEAKER_POSITIONS)
     .filter(
-      ([channel]) => playingSpeakers.includes(channel) || REFERENCE_SPEAKERS.includes(channel),
+      ([channel]) => playingSpeakers.includes(channel) || BASE_SURROUND_CHANNELS.includes(channel),
     )
     .map(([channel, position]) => {
       const playingVariant = getChannelLayer(channel) === 'height' ? 'height' : 'active';
@@ -116,7 +116,7 @@ export function SpeakerDiagram({ playingSpeakers }: { playingSpeakers: string[] 
                 label={mark.channel}
                 style={[
                   getFrameStyle(mark, MARK_SIZES[layer]),
-                  layer === 'subwoofer' && styles.box,
+                  layer === 'subwoofer' && styles.subwoofer,
                 ]}
               />
             );
@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
   diagram: { gap: spacing.md },
   viewport: { alignItems: 'center', justifyContent: 'center' },
   canvas: { width: CANVAS.width, height: CANVAS.height },
-  box: { borderRadius: radii.small - spacing.xxs },
+  subwoofer: { borderRadius: radii.small - spacing.xxs },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

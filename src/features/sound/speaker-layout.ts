@@ -1,7 +1,7 @@
 /** A channel code, `SEAT` for the listening position, or null for an empty cell. */
 export type LayoutCell = string | null;
 
-export interface SpeakerLayer {
+interface SpeakerLayer {
   title: string;
   /** From the front of the room to the back, five cells each. */
   rows: LayoutCell[][];
@@ -32,44 +32,6 @@ const LAYERS: SpeakerLayer[] = [
     ],
   },
 ];
-
-/** Seven characters fit a cell on a 320 pt screen. */
-export const SHORT_CHANNEL_LABELS: Record<string, string> = {
-  FL: 'Front L',
-  FR: 'Front R',
-  C: 'Center',
-  SW: 'Sub',
-  SW2: 'Sub 2',
-  SW3: 'Sub 3',
-  SW4: 'Sub 4',
-  SL: 'Surr L',
-  SR: 'Surr R',
-  SBL: 'Back L',
-  SBR: 'Back R',
-  SB: 'Back',
-  FWL: 'Wide L',
-  FWR: 'Wide R',
-  FHL: 'High FL',
-  FHR: 'High FR',
-  CH: 'High C',
-  SHL: 'High SL',
-  SHR: 'High SR',
-  RHL: 'High RL',
-  RHR: 'High RR',
-  TFL: 'Top FL',
-  TFR: 'Top FR',
-  TML: 'Top ML',
-  TMR: 'Top MR',
-  TRL: 'Top RL',
-  TRR: 'Top RR',
-  TS: 'Top',
-  FDL: 'Up FL',
-  FDR: 'Up FR',
-  SDL: 'Up SL',
-  SDR: 'Up SR',
-  BDL: 'Up BL',
-  BDR: 'Up BR',
-};
 
 /** The room from above with only `channels`, without empty rows and layers. */
 export function createSpeakerLayout(channels: string[]): SpeakerLayer[] {

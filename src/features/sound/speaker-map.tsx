@@ -6,10 +6,10 @@ import { Icon } from '../../components/icon';
 import { PressableBase } from '../../components/pressable-base';
 import { useSelectableStyle } from '../../components/surface';
 import { Text } from '../../components/text';
-import { CHANNEL_LABELS } from '../../domain/channels';
+import { CHANNEL_LABELS, CHANNELS } from '../../domain/channels';
 import { formatSignedNumber } from '../../domain/volume-format';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { createSpeakerLayout, SEAT, SHORT_CHANNEL_LABELS } from './speaker-layout';
+import { createSpeakerLayout, SEAT } from './speaker-layout';
 
 /** Five tiles share a row. The stepper repeats the selected one's texts at full size. */
 const TILE_TEXT_PROPS = {
@@ -28,7 +28,7 @@ interface SpeakerTileProps {
 
 function SpeakerTile({ channel, trimDb, isSelected, onPress }: SpeakerTileProps): ReactElement {
   const selectableStyle = useSelectableStyle(isSelected);
-  const shortLabel = SHORT_CHANNEL_LABELS[channel];
+  const shortLabel = CHANNELS[channel]?.shortLabel;
   const trimText = formatSignedNumber(trimDb, 1);
   return (
     <PressableBase

@@ -1,12 +1,11 @@
+import { FLAGGED_CHANNELS } from '../../domain/channels';
 import type { SignalState } from '../../domain/receiver-state';
 
-/** The channels at indexes 0 to 8 of an `OPINFINS` or `OPINFASP` line; later ones are unverified. */
-const MAPPED_CHANNELS = ['FL', 'FR', 'C', 'SW', 'SL', 'SR', 'SBL', 'SBR', 'SB'];
 const NO_SIGNAL_CODE = '12';
 
 function parseActiveChannels(flags: string): string[] | null {
   if (!/^\d{9,}$/.test(flags)) return null;
-  return MAPPED_CHANNELS.filter((_channel, index) => flags[index] === '2');
+  return FLAGGED_CHANNELS.filter((_channel, index) => flags[index] === '2');
 }
 
 /** `48K` is 48 kHz and `441` is 44.1 kHz. */
