@@ -19,7 +19,7 @@ const AUDYSSEY_FEATURE_IDS: SettingId[] = [
 ];
 export const AUDYSSEY_SETTING_IDS: SettingId[] = ['multEq', ...AUDYSSEY_FEATURE_IDS];
 
-export function isDirectMode({ soundMode }: SoundState): boolean {
+export function isDirectMode({ soundMode }: Pick<SoundState, 'soundMode'>): boolean {
   return soundMode?.includes('DIRECT') ?? false;
 }
 

@@ -1,4 +1,4 @@
-import { CHANNEL_CODES, CHANNEL_LABELS } from './channels';
+import { CHANNEL_CODES, CHANNEL_LABELS, FLAGGED_CHANNELS, getChannelLayer } from './channels';
 import type { SignalState } from './receiver-state';
 import { formatSoundMode } from './sound-modes';
 
@@ -11,15 +11,6 @@ const SURROUND_CHANNELS = [
   ['SL', 'SR', 'SB'],
   ['SL', 'SR', 'SBL', 'SBR'],
 ];
-
-/** The channels that `SignalState.activeSpeakers` can hold. */
-const FLAGGED_CHANNELS = ['FL', 'FR', 'C', 'SW', 'SL', 'SR', 'SBL', 'SBR', 'SB'];
-const EAR_LEVEL_PATTERN = /^(C|F[LR]|FW[LR]|S[LR]|SB[LR]?)$/;
-
-export function getChannelLayer(channel: string): 'earLevel' | 'subwoofer' | 'height' {
-  if (channel.startsWith('SW')) return 'subwoofer';
-  return EAR_LEVEL_PATTERN.test(channel) ? 'earLevel' : 'height';
-}
 
 /** The usual notation of a set of channels, such as "5.1" or "7.2.4". */
 export function formatChannelLayout(channels: string[]): string {
@@ -74,7 +65,7 @@ export function isAtmosFormat(audioFormat: string | null): boolean {
   return /atmos/i.test(audioFormat ?? '');
 }
 
-/** Such as "PCM 5.1". Atmos and DTS:X place sounds freely, so they have no channel count. */
+/** Such as "PCM 5.1". Atmos and DTS:X are object-based, so they have no channel count. */
 export function formatIncomingAudio(
   audioFormat: string | null,
   inputChannels: string[] | null,

@@ -1,4 +1,6 @@
-import { getChannelLayer, isAtmosFormat } from '../signal-details';
+import { getChannelLayer } from '../channels';
+import { isDirectMode } from '../setting-blockers';
+import { isAtmosFormat } from '../signal-details';
 import { formatSoundMode, getCommandForMode } from '../sound-modes';
 import { findSignalFault } from './no-sound-rules';
 import { createFault, type Finding, getSourceName, type SoundFacts } from './sound-facts';
@@ -8,14 +10,31 @@ export const DOLBY_COMMAND = 'DOLBY DIGITAL';
 /** The formats that can carry Atmos. Matched against the result of `formatSoundMode`. */
 const ATMOS_CARRIER_PATTERN = /Dolby (Digital Plus|TrueHD)/;
 
+/** Analog, radio and Bluetooth inputs. */
+const STEREO_INPUT_CODES = ['PHONO', 'TUNER', 'HDRADIO', 'BT'];
+const HDMI_INPUT_HINT = 'For Atmos, choose the input of your TV, streaming box or disc player.';
+
 const DOLBY_FIX: Finding['fix'] = {
   label: 'Switch to Dolby',
   action: { type: 'selectSoundMode', soundMode: DOLBY_COMMAND },
 };
 
-function confirmAtmos({ playingSpeakers }: SoundFacts): Finding {
-  const isHeightMissing =
-    playingSpeakers?.every((channel) => getChannelLayer(channel) !== 'height') ?? false;
+function isHeightPlaying({ playingSpeakers }: SoundFacts): boolean {
+  return playingSpeakers?.some((channel) => getChannelLayer(channel) === 'height') ?? false;
+}
+
+/** A Direct mode reports its own name and does not upmix, so active heights mean decoded Atmos. */
+function isAtmosPlaying(facts: SoundFacts): boolean {
+  if (isAtmosFormat(facts.soundMode)) return true;
+  return isAtmosFormat(facts.audioFormat) && isDirectMode(facts) && isHeightPlaying(facts);
+}
+
+function isStereoSignal({ inputChannels }: SoundFacts): boolean {
+  return inputChannels?.length === 2;
+}
+
+function confirmAtmos(facts: SoundFacts): Finding {
+  const isHeightMissing = facts.playingSpeakers !== null && !isHeightPlaying(facts);
   return {
     outcome: 'healthy',
     title: 'This is Dolby Atmos',
@@ -25,7 +44,16 @@ function confirmAtmos({ playingSpeakers }: SoundFacts): Finding {
   };
 }
 
-function findModeFault({ audioFormat, soundMode }: SoundFacts): Finding | null {
+function findInputFault({ input }: SoundFacts): Finding | null {
+  if (input === null || !STEREO_INPUT_CODES.includes(input.code)) return null;
+  return createFault('input', {
+    title: `${input.name} can’t carry Atmos`,
+    message: HDMI_INPUT_HINT,
+  });
+}
+
+function findModeFault(facts: SoundFacts): Finding | null {
+  const { audioFormat, soundMode } = facts;
   if (audioFormat === null || soundMode === null) return null;
   const isDolbyMode = getCommandForMode(soundMode) === DOLBY_COMMAND;
   const title = `The sound mode is ${formatSoundMode(soundMode)}`;
@@ -40,22 +68,24 @@ function findModeFault({ audioFormat, soundMode }: SoundFacts): Finding | null {
     return createFault('mode', { title, message, fix: DOLBY_FIX });
   }
   const formatName = formatSoundMode(audioFormat);
-  if (isDolbyMode || !ATMOS_CARRIER_PATTERN.test(formatName)) return null;
+  const canCarryAtmos = ATMOS_CARRIER_PATTERN.test(formatName) && !isStereoSignal(facts);
+  if (isDolbyMode || !canCarryAtmos) return null;
   const message = `${formatName} is coming in. If it carries Atmos, the Dolby mode plays it.`;
   return createFault('mode', { title, message, fix: DOLBY_FIX });
 }
 
 function getSourceHint({ input }: SoundFacts): string {
+  if (input?.code === 'NET') return HDMI_INPUT_HINT;
   return input?.code === 'TV'
     ? 'Pick an Atmos title. In the TV’s sound settings, turn on eARC and set the output to Pass-through or Auto.'
     : 'Pick an Atmos title, and set the source’s audio output to Atmos, Bitstream or Auto.';
 }
 
 function findSourceFault(facts: SoundFacts): Finding | null {
-  const { audioFormat, inputChannels } = facts;
+  const { audioFormat } = facts;
   if (isAtmosFormat(audioFormat)) return null;
-  const formatName = audioFormat === null ? null : formatSoundMode(audioFormat);
-  const description = inputChannels?.length === 2 ? 'stereo' : formatName;
+  const formatText = audioFormat === null ? null : `${formatSoundMode(audioFormat)}, not Atmos`;
+  const description = isStereoSignal(facts) ? 'stereo' : formatText;
   if (description === null) return null;
   return createFault('signal', {
     title: `${getSourceName(facts)} is sending ${description}`,
@@ -64,9 +94,9 @@ function findSourceFault(facts: SoundFacts): Finding | null {
 }
 
 export function explainMissingAtmos(facts: SoundFacts): Finding {
-  const signalFault = findSignalFault(facts);
-  if (signalFault !== null) return signalFault;
-  if (isAtmosFormat(facts.soundMode)) return confirmAtmos(facts);
+  const inputFault = findInputFault(facts) ?? findSignalFault(facts);
+  if (inputFault !== null) return inputFault;
+  if (isAtmosPlaying(facts)) return confirmAtmos(facts);
   const fault = findModeFault(facts) ?? findSourceFault(facts);
   if (fault !== null) return fault;
   return {

@@ -57,9 +57,25 @@ test.each<Row>([
   [{ soundMode: 'STEREO' }, 'The sound mode is Stereo', 'Switch to Dolby'],
   [{ soundMode: 'DOLBY AUDIO-TRUEHD' }, 'Atmos arrives, but isn’t played', undefined],
   [{ ...PCM, input: TV, inputChannels: STEREO }, 'Your TV is sending stereo', undefined],
-  [PCM, 'Apple TV is sending PCM', undefined],
-  [DOLBY_PLUS, 'Apple TV is sending Dolby Digital Plus', undefined],
+  [PCM, 'Apple TV is sending PCM, not Atmos', undefined],
+  [DOLBY_PLUS, 'Apple TV is sending Dolby Digital Plus, not Atmos', undefined],
   [{ ...DOLBY_PLUS, soundMode: 'NEURAL:X' }, 'The sound mode is DTS Neural:X', 'Switch to Dolby'],
+  [
+    { ...DOLBY_PLUS, soundMode: 'MCH STEREO', inputChannels: STEREO },
+    'Apple TV is sending stereo',
+    undefined,
+  ],
+  [{ soundMode: 'DIRECT' }, 'This is Dolby Atmos', undefined],
+  [
+    { soundMode: 'DIRECT', playingSpeakers: SURROUND },
+    'The sound mode is Direct',
+    'Switch to Dolby',
+  ],
+  [
+    { ...PCM, input: { code: 'PHONO', name: 'Turntable' } },
+    'Turntable can’t carry Atmos',
+    undefined,
+  ],
   [{ audioFormat: null, soundMode: 'STEREO' }, 'No cause found', undefined],
   [{ soundMode: null }, 'No cause found', undefined],
 ])('explains missing Atmos with %j as “%s”', (facts, title, fixLabel) => {
@@ -91,6 +107,14 @@ test.each([
     expect(message.includes('No height speaker')).toBe(expected);
   },
 );
+
+test('suggests another input, not an output setting, for network audio', () => {
+  const { message } = diagnoseFacts('noAtmos', {
+    ...PCM,
+    input: { code: 'NET', name: 'HEOS Music' },
+  });
+  expect(message).toMatch(/choose the input/);
+});
 
 test('gives no value to a check that was not read', () => {
   const { checks } = diagnoseFacts('noSound', { isMuted: null, soundMode: null });

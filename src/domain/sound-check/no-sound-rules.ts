@@ -96,9 +96,10 @@ export function explainSilence(facts: SoundFacts, context: VolumeContext): Findi
         'Not everything could be checked. Make sure that your source is playing, and check the speaker cables.',
     };
   }
+  // An analog input or a paused source can report a signal that carries only silence.
   return {
     outcome: 'healthy',
     title: 'The receiver looks fine',
-    message: 'If you still hear nothing, unplug any headphones and check the speaker cables.',
+    message: 'Check that your source is playing and that no headphones are plugged in.',
   };
 }
