@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { addSimulatedReceiver } from '../../dev/sample-data';
 import { updatePreferences } from '../../src/storage/preferences';
 import { pressButton } from '../support/controls';
 import { reconnectWithFaults } from '../support/receiver-faults';
@@ -57,6 +58,14 @@ test('offers a sent command again', async () => {
   await sendCommand('mv40');
   await pressButton('MV40, sent earlier');
   expect(screen.getByLabelText('Command')).toHaveDisplayValue('MV40');
+});
+
+test('discards the typed command when another receiver is selected', async () => {
+  const { runtime, store, standIns } = await openEmptyConsole();
+  typeCommand('MV85');
+  act(() => runtime.selectReceiver(addSimulatedReceiver(store, standIns.study)));
+  await advanceTime(3_000);
+  expect(screen.getByLabelText('Command')).toHaveDisplayValue('');
 });
 
 test('keeps heartbeats out of the log', async () => {

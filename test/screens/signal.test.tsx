@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { MODELS } from '../../src/demo/models';
 import { SIGNALS } from '../../src/demo/signals';
 import type { SimulatorOptions } from '../../src/demo/simulator-options';
+import { pressButton } from '../support/controls';
 import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
@@ -20,8 +21,7 @@ async function openSignal(
 
 test('opens from the summary in the Sound Modes sheet', async () => {
   await openSignal(ATMOS_SOURCE, '/sheets/sound-modes');
-  fireEvent.press(screen.getByRole('button', { name: /Dolby Atmos in · 7.1.4 out · 48 kHz/ }));
-  await advanceTime(100);
+  await pressButton(/Dolby Atmos in · 7.1.4 out · 48 kHz/);
   expect(screen).toHavePathname('/signal');
 });
 
@@ -80,8 +80,8 @@ test('turns the receiver on from standby and then shows the signal', async () =>
   const { simulator } = await openSignal();
   act(() => simulator.pressRemoteCommand('ZMOFF'));
   await advanceTime(500);
-  fireEvent.press(screen.getByRole('button', { name: 'Turn on' }));
-  await advanceTime(6_000);
+  await pressButton('Turn on', 6_000);
+  await advanceTime(1_000);
   expect(screen.getByText('Coming in from Apple TV')).toBeOnTheScreen();
 });
 

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { MODELS, type SimulatedModel } from '../../src/demo/models';
 import type { SimulatedZone } from '../../src/demo/simulator-state';
+import { chooseRadio, pressButton } from '../support/controls';
 import { reconnectWithFaults } from '../support/receiver-faults';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 
@@ -19,9 +20,8 @@ async function openSoundCheck(
 }
 
 /** React applies the end of a fix when `act` returns, and only then starts the next check. */
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(2 * CHECK_DURATION_MS);
+async function pressAndRecheck(name: string | RegExp) {
+  await pressButton(name, 2 * CHECK_DURATION_MS);
   await advanceTime(CHECK_DURATION_MS);
 }
 
@@ -42,24 +42,24 @@ test.each([
   { main: { power: false }, fixLabel: 'Turn on', command: 'ZMON' },
 ])('sends $command for “$fixLabel” and checks again', async ({ main, fixLabel, command }) => {
   const { listCommands } = await openSoundCheck(main);
-  await pressButton(fixLabel);
+  await pressAndRecheck(fixLabel);
   expect(listCommands()).toEqual([command]);
   expect(screen.getByText('The receiver looks fine')).toBeOnTheScreen();
 });
 
 test('says that the TV is sending stereo', async () => {
   await openSoundCheck({ inputCode: 'TV' });
-  fireEvent.press(screen.getByRole('radio', { name: ATMOS_QUESTION }));
+  chooseRadio(ATMOS_QUESTION);
   expect(screen.getByText('Your TV is sending stereo')).toBeOnTheScreen();
 });
 
 test('switches an Atmos signal from Stereo to Dolby', async () => {
   const { simulator } = await openSoundCheck({ inputCode: 'MPLAY' });
-  fireEvent.press(screen.getByRole('radio', { name: ATMOS_QUESTION }));
+  chooseRadio(ATMOS_QUESTION);
   act(() => simulator.pressRemoteCommand('MSSTEREO'));
   await advanceTime(500);
   await advanceTime(CHECK_DURATION_MS);
-  await pressButton('Switch to Dolby');
+  await pressAndRecheck('Switch to Dolby');
   expect(screen.getByText('This is Dolby Atmos')).toBeOnTheScreen();
 });
 
@@ -75,7 +75,7 @@ test.each([MODELS.avrX2000, MODELS.dra800h, MODELS.mCr610])(
 test('drops a known value that the receiver no longer answers', async () => {
   const { simulator } = await openSoundCheck();
   simulator.setFaults({ ignoredCommandPrefixes: ['MU?'] });
-  await pressButton('Check again');
+  await pressAndRecheck('Check again');
   expect(screen.getByLabelText('Mute, Not checked')).toBeOnTheScreen();
   expect(screen.getByText('No cause found')).toBeOnTheScreen();
 });

@@ -116,6 +116,11 @@ describe('rounds', () => {
     expect(screen.queryByLabelText(CURVE_NAME_PATTERN)).toBeNull();
   });
 
+  test('disables the swipe back, which would show the setting that is playing', async () => {
+    await startCurveComparison();
+    expect(screen.UNSAFE_queryAllByProps({ gestureEnabled: false })).not.toEqual([]);
+  });
+
   test('retries a failed switch', async () => {
     const { simulator } = await startCurveComparison();
     simulator.setFaults({ ignoredCommandPrefixes: ['PSMULTEQ:BYP'] });
@@ -149,11 +154,27 @@ describe('leaving', () => {
     expect(getCurve()).toBe(expectedCurve);
   });
 
-  test('restores when the route is popped, as a swipe and Android back do', async () => {
+  test('restores when the route is popped, as Android back does', async () => {
     const { getCurve } = await startCurveComparison();
     await hearBoth();
     act(() => router.back());
     await advanceTime(2_000);
+    expect(getCurve()).toBe('FLAT');
+  });
+
+  test('keeps the votes when the user continues after Back', async () => {
+    await startCurveComparison();
+    await castVotes('A');
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Continue');
+    expect(screen.getByText('Round 2 of 6')).toBeOnTheScreen();
+  });
+
+  test('restores when the user stops after a vote', async () => {
+    const { getCurve } = await startCurveComparison();
+    await castVotes('A');
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Stop', 2_000);
     expect(getCurve()).toBe('FLAT');
   });
 

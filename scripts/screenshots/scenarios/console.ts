@@ -41,7 +41,8 @@ export const SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'console-scrolled',
+    name: 'console-scrolled-large-text',
+    fontScale: 2,
     arrangeState: async (driver) => {
       await openConsole(driver);
       await driver.page.getByLabel('Log', { exact: true }).hover();

@@ -40,14 +40,6 @@ export const SCENARIOS: Scenario[] = [
     arrangeState: showSignal('No signal details'),
   },
   {
-    name: 'signal-standby',
-    arrangeState: async (driver) => {
-      await showSignal('No picture')(driver);
-      await driver.page.evaluate(() => preview.standIns.livingRoom.pressRemoteCommand('ZMOFF'));
-      await driver.waitForText('The receiver is in standby');
-    },
-  },
-  {
     name: 'signal-unreachable',
     arrangeState: async (driver) => {
       await showSignal('No picture')(driver);

@@ -54,7 +54,15 @@ export const SCENARIOS: Scenario[] = [
     arrangeState: openComparison,
   },
   { name: 'sound-comparison-round', arrangeState: openRound },
-  { name: 'sound-comparison-round-small', device: 'smallPhone', arrangeState: openRound },
+  { name: 'sound-comparison-round-landscape', device: 'landscapePhone', arrangeState: openRound },
+  {
+    name: 'sound-comparison-stop',
+    device: 'smallPhone',
+    arrangeState: async (driver) => {
+      await openRound(driver);
+      await driver.pressButton('Back');
+    },
+  },
   {
     name: 'sound-comparison-switch-failed',
     arrangeState: async (driver) => {

@@ -14,7 +14,7 @@ async function openSheet(driver: PreviewDriver): Promise<void> {
 
 export const SCENARIOS: Scenario[] = [
   { name: 'sound-modes', simulator: ATMOS_SOURCE, arrangeState: openSheet },
-  { name: 'sound-modes-small', device: 'smallPhone', arrangeState: openSheet },
+  { name: 'sound-modes-large-text', fontScale: 2, arrangeState: openSheet },
   { name: 'sound-modes-stereo', simulator: { model: MODELS.dra800h }, arrangeState: openSheet },
   {
     name: 'sound-modes-all-zone-stereo',

@@ -21,20 +21,21 @@ async function pressRemoteCommands({ page }: PreviewDriver, lines: string[]): Pr
   await page.waitForTimeout(300);
 }
 
-async function saveFavorite(driver: PreviewDriver, slot: number, name: string): Promise<void> {
-  await driver.pressButton(`Save favorite ${slot}`);
+async function saveFavorite(driver: PreviewDriver, name: string): Promise<void> {
+  await driver.pressButton('Save this sound');
   await driver.page.getByRole('textbox', { name: 'Name' }).fill(name);
   await driver.pressButton(/^Save$/);
 }
 
 async function openAdjustedSound(driver: PreviewDriver, lastName = 'Records'): Promise<void> {
   await openSound(driver);
-  await saveFavorite(driver, 3, lastName);
+  await pressRemoteCommands(driver, ['PSDYNVOL LIT', 'CVC 52', 'CVSW 535']);
+  await saveFavorite(driver, 'Movies');
   await pressRemoteCommands(driver, ['PSDYNVOL HEV']);
-  await saveFavorite(driver, 2, 'Late TV');
-  await pressRemoteCommands(driver, ['PSDYNVOL LIT', 'CVC 52', 'CVSW 535', 'CVSL 385']);
-  await saveFavorite(driver, 1, 'Films');
-  await scrollToHeading(driver, 'Favorites');
+  await saveFavorite(driver, 'Late TV');
+  await pressRemoteCommands(driver, ['PSDYNVOL OFF']);
+  await saveFavorite(driver, lastName);
+  await driver.pressButton('Movies');
 }
 
 async function scrollToHeading({ page }: PreviewDriver, name: string): Promise<void> {
@@ -86,7 +87,7 @@ export const SCENARIOS: Scenario[] = [
     name: 'sound-save-favorite',
     arrangeState: async (driver) => {
       await openSound(driver);
-      await driver.pressButton('Save favorite 1');
+      await driver.pressButton('Save this sound');
     },
   },
   { name: 'sound-standby', simulator: STANDBY, arrangeState: openSound },

@@ -43,6 +43,8 @@ export function CommandBar({ canSend, onSent }: CommandBarProps): ReactElement {
   return (
     <>
       <ScrollView
+        // The key scrolls each new list of suggestions back to its first entry.
+        key={command}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="always"

@@ -14,6 +14,7 @@ import { useIsHttpControl } from '../connection/use-is-http-control';
 import { useServices, useSession } from '../runtime/runtime-context';
 import { useIsConnected } from '../runtime/use-client-state';
 import { useSelectedState } from '../runtime/use-observable';
+import { ResetOnReceiverSwitch } from '../shell/reset-on-receiver-switch';
 import { CommandBar } from './command-bar';
 import { formatLog } from './format-log';
 import { LogList } from './log-list';
@@ -26,7 +27,7 @@ function ConsoleHeader({ onClear }: { onClear: () => void }): ReactElement {
   const isEmpty = useSelectedState(trafficLog, (entries) => entries.length === 0);
   const copyLog = (): void =>
     void copyText(formatLog(trafficLog.getState())).then(
-      () => showToast({ message: 'The log is copied.', tone: 'success' }),
+      () => showToast({ message: 'Log copied.', tone: 'success' }),
       () => showToast({ message: 'The log couldn’t be copied. Try again.', tone: 'danger' }),
     );
   return (
@@ -48,10 +49,10 @@ function ConsoleHeader({ onClear }: { onClear: () => void }): ReactElement {
   );
 }
 
-export function ConsoleScreen(): ReactElement {
+function ReceiverConsole(): ReactElement {
   const { client, volumeSupervisor } = useSession();
   const isConnected = useIsConnected();
-  const isOverHttp = useIsHttpControl();
+  const isHttpControl = useIsHttpControl();
   const [isFollowing, setIsFollowing] = useState(true);
   useEffect(() => volumeSupervisor.guard.pauseGuard(), [volumeSupervisor]);
 
@@ -64,12 +65,12 @@ export function ConsoleScreen(): ReactElement {
       isScrollable={false}
       header={<ConsoleHeader onClear={clearLog} />}
       footer={
-        <CommandBar canSend={isConnected && !isOverHttp} onSent={() => setIsFollowing(true)} />
+        <CommandBar canSend={isConnected && !isHttpControl} onSent={() => setIsFollowing(true)} />
       }
     >
       <InlineMessage tone="warning" message="Your volume limit doesn’t apply here." />
       <ConnectionBanner />
-      {isOverHttp && (
+      {isHttpControl && (
         <Banner
           tone="warning"
           icon={MonitorSmartphone}
@@ -79,5 +80,14 @@ export function ConsoleScreen(): ReactElement {
       )}
       <LogList isFollowing={isFollowing} onFollowingChange={setIsFollowing} />
     </Screen>
+  );
+}
+
+/** A typed command and the history belong to one receiver. */
+export function ConsoleScreen(): ReactElement {
+  return (
+    <ResetOnReceiverSwitch>
+      <ReceiverConsole />
+    </ResetOnReceiverSwitch>
   );
 }

@@ -16,6 +16,7 @@ import { formatSoundMode } from '../../domain/sound-modes';
 import { formatSignedNumber, formatVolume, type VolumeUnit } from '../../domain/volume-format';
 import { ZONE_LABELS, type ZoneId } from '../../domain/zones';
 import { parseLine } from '../../protocol/control/parse-line';
+import { formatLevel } from '../sound/setting-presentation';
 
 export interface LineContext {
   unit: VolumeUnit;
@@ -37,8 +38,7 @@ function describeSetting(settingId: SettingId, value: SettingValue): string {
     const option = setting.options.find((candidate) => candidate.value === value);
     return `${setting.label}: ${option?.label ?? value}`;
   }
-  const valueText = setting.isDecibels ? `${formatSignedNumber(Number(value))} dB` : value;
-  return `${setting.label} ${valueText}`;
+  return `${setting.label} ${formatLevel(setting, Number(value)).valueText}`;
 }
 
 /** A signal line sets one field. A null value, such as a missing picture, needs no explanation. */

@@ -53,6 +53,7 @@ export function LogList({ isFollowing, onFollowingChange }: LogListProps): React
         aria-label="Log"
         tabIndex={0}
         inverted
+        keyboardDismissMode="on-drag"
         data={entries}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => <LogRow entry={item} unit={unit} inputs={inputs} />}

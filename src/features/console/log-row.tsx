@@ -11,6 +11,9 @@ import { type Theme, useStyles } from '../../theme/theme';
 import { describeLine, type LineContext } from './describe-line';
 import { formatLogTime } from './format-log';
 
+/** Leaves most of the row's width to the line at large text sizes. */
+const MAX_TIME_FONT_SCALE = 1.3;
+
 const DIRECTIONS = {
   out: { name: 'Sent', icon: ArrowUpRight, iconColor: 'accentText', textColor: 'accentText' },
   in: { name: 'Received', icon: ArrowDownLeft, iconColor: 'success', textColor: 'textPrimary' },
@@ -20,7 +23,7 @@ interface LogRowProps extends LineContext {
   entry: TrafficEntry;
 }
 
-/** Memoised, because each new line changes the index of every row and the list renders them again. */
+/** Memoized, because each new line changes the index of every row and the list renders them again. */
 export const LogRow = memo(function LogRow({ entry, unit, inputs }: LogRowProps): ReactElement {
   const styles = useStyles(createStyles);
   const { name, icon, iconColor, textColor } = DIRECTIONS[entry.direction];
@@ -30,7 +33,12 @@ export const LogRow = memo(function LogRow({ entry, unit, inputs }: LogRowProps)
   const label = [`${name} ${text}`, meaning, time].filter(Boolean).join(', ');
   return (
     <View accessible role="group" aria-label={label} style={styles.row}>
-      <Text variant="footnote" color="textSecondary" isTabular>
+      <Text
+        variant="footnote"
+        color="textSecondary"
+        isTabular
+        maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}
+      >
         {time}
       </Text>
       <Icon icon={icon} size={15} color={iconColor} />

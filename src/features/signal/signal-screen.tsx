@@ -1,12 +1,8 @@
 import { useRouter } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import Power from 'lucide-react-native/icons/power';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { ListRow } from '../../components/list-row';
 import { ListSection } from '../../components/list-section';
 import { Screen } from '../../components/screen';
 import { CompactHeader } from '../../components/screen-header';
@@ -14,44 +10,14 @@ import { StatusView } from '../../components/status-view';
 import { getInputName } from '../../domain/inputs';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { useClientState } from '../runtime/use-client-state';
-import { useExecuteAction } from '../runtime/use-execute-action';
 import { useInputs } from '../runtime/use-stored';
+import { UnavailableView } from '../sound/unavailable-view';
+import { SoundCheckRow } from '../sound-check/sound-check-row';
 import { IncomingCard, PlayingCard, VideoSection } from './signal-cards';
 import { useSignalAvailability, useSignalRefresh } from './use-signal';
 
-const UNAVAILABLE_STATUSES = {
-  disconnected: {
-    icon: AudioLines,
-    title: 'Waiting for the receiver',
-    message: 'Signal details appear as soon as it’s connected.',
-  },
-  overHttp: {
-    icon: MonitorSmartphone,
-    title: 'Not available right now',
-    message: 'Another app is controlling the receiver. Close it to see signal details.',
-  },
-  unsupported: {
-    icon: AudioLines,
-    title: 'No signal details',
-    message: 'This receiver doesn’t report what it’s receiving.',
-  },
-};
-
 function SignalStatus(props: ComponentProps<typeof StatusView>): ReactElement {
   return <StatusView isCompact isCentered color="textSecondary" {...props} />;
-}
-
-function StandbyStatus(): ReactElement {
-  const executeAction = useExecuteAction();
-  const turnOn = (): void => void executeAction({ type: 'setPower', zone: 'main', isOn: true });
-  return (
-    <SignalStatus
-      icon={Power}
-      title="The receiver is in standby"
-      message="Turn it on to see what’s playing."
-      action={{ label: 'Turn on', onPress: turnOn }}
-    />
-  );
 }
 
 function SignalDetails(): ReactElement {
@@ -62,7 +28,7 @@ function SignalDetails(): ReactElement {
   );
   if (hasAudioSignal === null || inputCode === null) {
     return (
-      <SignalStatus icon={AudioLines} color="accentText" isPulsing title="Reading the signal" />
+      <SignalStatus icon={AudioLines} color="accentText" isPulsing title="Reading the signal…" />
     );
   }
   const inputName = getInputName(inputs, inputCode);
@@ -85,27 +51,30 @@ function SignalDetails(): ReactElement {
   );
 }
 
+function SignalContent(): ReactElement {
+  const availability = useSignalAvailability();
+  if (availability === 'available') return <SignalDetails />;
+  if (availability === 'unsupported') {
+    return (
+      <SignalStatus
+        icon={AudioLines}
+        title="No signal details"
+        message="This receiver doesn’t report what it’s receiving."
+      />
+    );
+  }
+  return <UnavailableView reason={availability} purpose="see signal details" />;
+}
+
 export function SignalScreen(): ReactElement {
   useSignalRefresh();
   const router = useRouter();
-  const availability = useSignalAvailability();
   return (
     <Screen header={<CompactHeader title="Signal details" onBack={() => router.back()} />}>
       <ConnectionBanner />
-      {availability === 'available' ? (
-        <SignalDetails />
-      ) : availability === 'standby' ? (
-        <StandbyStatus />
-      ) : (
-        <SignalStatus {...UNAVAILABLE_STATUSES[availability]} />
-      )}
+      <SignalContent />
       <ListSection>
-        <ListRow
-          icon={Stethoscope}
-          title="Sound check"
-          subtitle="Find out why it doesn’t sound right"
-          onPress={() => router.navigate('/sound-check')}
-        />
+        <SoundCheckRow />
       </ListSection>
     </Screen>
   );

@@ -6,19 +6,16 @@ import { SIGNAL_KEYS } from '../../protocol/control/queries';
 import { useSession } from '../runtime/runtime-context';
 import { useClientState, useDisplayedState } from '../runtime/use-client-state';
 import { useReceiver } from '../runtime/use-stored';
+import { type UnavailableReason, useUnavailableReason } from '../sound/use-unavailable-reason';
 
 const REFRESH_INTERVAL_MS = 3_000;
 
-type SignalAvailability = 'disconnected' | 'overHttp' | 'standby' | 'unsupported' | 'available';
+type SignalAvailability = 'available' | 'unsupported' | UnavailableReason;
 
 export function useSignalAvailability(): SignalAvailability {
   const hasSignalDetails = useReceiver((receiver) => receiver.capabilities.hasSignalDetails);
-  return useClientState(({ connection, displayed, probeStage }) => {
-    if (connection.status !== 'connected') return 'disconnected';
-    if (connection.transport === 'http') return 'overHttp';
-    if (displayed.zones.main.power === false) return 'standby';
-    return hasSignalDetails || probeStage !== 'complete' ? 'available' : 'unsupported';
-  });
+  const isProbing = useClientState(({ probeStage }) => probeStage !== 'complete');
+  return useUnavailableReason() ?? (hasSignalDetails || isProbing ? 'available' : 'unsupported');
 }
 
 /** The receiver does not report every signal change, so a focused screen polls for them. */

@@ -1,9 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Cable from 'lucide-react-native/icons/cable';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Dot from 'lucide-react-native/icons/dot';
+import Power from 'lucide-react-native/icons/power';
 import Search from 'lucide-react-native/icons/search';
+import Speaker from 'lucide-react-native/icons/speaker';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '../../components/list-row';
@@ -21,14 +27,14 @@ const OUTCOME_APPEARANCES: Record<Diagnosis['outcome'], { icon: LucideIcon; colo
   inconclusive: { icon: Search, color: 'textSecondary' },
 };
 
-const CHECK_LABELS: Record<CheckId, string> = {
-  power: 'Power',
-  mute: 'Mute',
-  volume: 'Volume',
-  input: 'Input',
-  signal: 'Incoming sound',
-  mode: 'Sound mode',
-  speakers: 'Speakers playing',
+const CHECK_APPEARANCES: Record<CheckId, { title: string; icon: LucideIcon }> = {
+  power: { title: 'Power', icon: Power },
+  mute: { title: 'Mute', icon: VolumeX },
+  volume: { title: 'Volume', icon: Volume2 },
+  input: { title: 'Input', icon: Cable },
+  signal: { title: 'Incoming sound', icon: AudioWaveform },
+  mode: { title: 'Sound mode', icon: AudioLines },
+  speakers: { title: 'Speakers playing', icon: Speaker },
 };
 
 const HTTP_NOTE =
@@ -41,7 +47,7 @@ interface CheckRowProps {
 
 /** Only one cause is named, so beside a fault the other values get no pass mark. */
 function CheckRow({ check: { id, value }, diagnosis }: CheckRowProps): ReactElement {
-  const title = CHECK_LABELS[id];
+  const { title, icon } = CHECK_APPEARANCES[id];
   if (value === null) return <ListRow icon={CircleDashed} title={title} value="Not checked" />;
   if (id === diagnosis.checkId) {
     const spokenLabel = `${title}, ${value}, likely cause`;
@@ -56,18 +62,18 @@ function CheckRow({ check: { id, value }, diagnosis }: CheckRowProps): ReactElem
       />
     );
   }
-  if (diagnosis.outcome === 'fault') return <ListRow icon={Dot} title={title} value={value} />;
+  if (diagnosis.outcome === 'fault') return <ListRow icon={icon} title={title} value={value} />;
   return <ListRow icon={Check} iconColor="success" title={title} value={value} />;
 }
 
 export function DiagnosisView({ diagnosis }: { diagnosis: Diagnosis }): ReactElement {
-  const isOverHttp = useIsHttpControl();
+  const isHttpControl = useIsHttpControl();
   const { outcome, title, message, checks } = diagnosis;
   useAnnouncement(title);
   return (
     <>
       <StatusView isCompact {...OUTCOME_APPEARANCES[outcome]} title={title} message={message} />
-      <ListSection footer={isOverHttp ? HTTP_NOTE : undefined}>
+      <ListSection footer={isHttpControl ? HTTP_NOTE : undefined}>
         {checks.map((check) => (
           <CheckRow key={check.id} check={check} diagnosis={diagnosis} />
         ))}

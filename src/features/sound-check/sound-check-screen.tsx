@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/button';
+import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { CompactHeader } from '../../components/screen-header';
 import { SegmentedControl } from '../../components/segmented-control';
@@ -18,6 +20,7 @@ import { spacing } from '../../theme/metrics';
 import { ConnectionBanner, useHasConnectionFailed } from '../connection/connection-banner';
 import { useExecuteAction } from '../runtime/use-execute-action';
 import { useReceiver, useVolumeLimit, useVolumeUnit } from '../runtime/use-stored';
+import { ResetOnReceiverSwitch } from '../shell/reset-on-receiver-switch';
 import { useSignalRefresh } from '../signal/use-signal';
 import { DiagnosisView } from './diagnosis-view';
 import { useSoundFacts } from './use-sound-facts';
@@ -38,11 +41,11 @@ function PendingStatus(): ReactElement {
       message="Make sure that the receiver is plugged in. The check starts as soon as it answers."
     />
   ) : (
-    <StatusView isCompact isCentered isPulsing icon={Stethoscope} title="Checking the receiver" />
+    <StatusView isCompact isCentered isPulsing icon={Stethoscope} title="Checking the receiver…" />
   );
 }
 
-export function SoundCheckScreen(): ReactElement {
+function SoundCheck(): ReactElement {
   useSignalRefresh();
   const router = useRouter();
   const executeAction = useExecuteAction();
@@ -71,20 +74,20 @@ export function SoundCheckScreen(): ReactElement {
 
   return (
     <Screen
-      header={<CompactHeader title="Sound check" onBack={() => router.back()} />}
-      contentStyle={styles.content}
-      footer={
-        fix === undefined ? (
-          <Button
-            variant="accent"
+      header={
+        <CompactHeader title="Sound check" onBack={() => router.back()}>
+          <IconButton
+            icon={RotateCw}
             label="Check again"
+            variant="plain"
+            iconColor="accentText"
             isDisabled={diagnosis === null}
             onPress={checkAgain}
           />
-        ) : (
-          <Button label={fix.label} onPress={() => void applyFix(fix.action)} />
-        )
+        </CompactHeader>
       }
+      contentStyle={styles.content}
+      footer={fix && <Button label={fix.label} onPress={() => void applyFix(fix.action)} />}
     >
       {hasAtmosQuestion && (
         <SegmentedControl
@@ -97,6 +100,14 @@ export function SoundCheckScreen(): ReactElement {
       <ConnectionBanner />
       {diagnosis === null ? <PendingStatus /> : <DiagnosisView diagnosis={diagnosis} />}
     </Screen>
+  );
+}
+
+export function SoundCheckScreen(): ReactElement {
+  return (
+    <ResetOnReceiverSwitch>
+      <SoundCheck />
+    </ResetOnReceiverSwitch>
   );
 }
 

@@ -18,13 +18,14 @@ import type { CandidatePair, ComparisonKind } from './comparison-kinds';
 import { ComparisonLayout } from './comparison-layout';
 
 const DEFAULT_INDEXES = [0, 1];
-/** Below this window height, the icon would push the choices off the screen. */
+/** Below this window height at the default text size, the icon would push the choices off the screen. */
 const MIN_HEIGHT_WITH_ICON = 760;
 
 function Introduction(): ReactElement {
-  const { height } = useWindowDimensions();
-  const message = `Play something you know well. Hear two settings as A and B, and vote in ${ROUND_COUNT} blind rounds.`;
-  if (height < MIN_HEIGHT_WITH_ICON) return <Text color="textSecondary">{message}</Text>;
+  const { height, fontScale } = useWindowDimensions();
+  const message = `Play something you know well, and vote between A and B in ${ROUND_COUNT} blind rounds.`;
+  if (height < MIN_HEIGHT_WITH_ICON * fontScale)
+    return <Text color="textSecondary">{message}</Text>;
   return <StatusView isCompact icon={Ear} title="Let your ears decide" message={message} />;
 }
 
@@ -81,7 +82,7 @@ export function CandidatePicker({
       )}
       <Section
         header={kinds.length > 1 ? 'Choose two' : `${kind.label}: choose two`}
-        footer="Your settings come back when you leave. The receiver’s own display can give the answer away, so look elsewhere."
+        footer="Your settings come back when you leave."
       >
         <Grid columnCount={2}>
           {kind.candidates.map(({ name }, index) => (

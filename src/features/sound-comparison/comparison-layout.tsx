@@ -6,15 +6,20 @@ import { CompactHeader } from '../../components/screen-header';
 import { ConnectionBanner } from '../connection/connection-banner';
 
 interface ComparisonLayoutProps {
+  title?: string;
   /** Shown below the connection banner. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function ComparisonLayout({ footer, children }: ComparisonLayoutProps): ReactElement {
+export function ComparisonLayout({
+  title = 'Comparison',
+  footer,
+  children,
+}: ComparisonLayoutProps): ReactElement {
   return (
     <Screen
-      header={<CompactHeader title="Comparison" onBack={() => router.back()} />}
+      header={<CompactHeader title={title} onBack={() => router.back()} />}
       footer={
         <>
           <ConnectionBanner />

@@ -12,7 +12,13 @@ import { Spinner } from '../../components/spinner';
 import { useSelectableStyle } from '../../components/surface';
 import { Text } from '../../components/text';
 import { useAnnouncement } from '../../components/use-announcement';
-import { BLIND_LABELS, type BlindLabel, canVote, ROUND_COUNT } from '../../domain/blind-comparison';
+import {
+  BLIND_LABELS,
+  type BlindLabel,
+  canVote,
+  type Comparison,
+  ROUND_COUNT,
+} from '../../domain/blind-comparison';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useCanCaptureSound } from '../sound/use-sound-status';
 import type { ComparisonControls } from './use-comparison';
@@ -71,19 +77,17 @@ function ListenTile({ controls, label }: RoundProps & { label: BlindLabel }): Re
   );
 }
 
+export function formatRound({ votes }: Comparison): string {
+  return `Round ${votes.length + 1} of ${ROUND_COUNT}`;
+}
+
 export function ComparisonRound({ controls }: RoundProps): ReactElement {
   const { comparison, playingLabel } = controls;
-  const roundText = `Round ${comparison.votes.length + 1} of ${ROUND_COUNT}`;
-  useAnnouncement(roundText);
+  useAnnouncement(formatRound(comparison));
   useAnnouncement(playingLabel === null ? undefined : `${playingLabel} is playing`);
   return (
     <>
-      <View style={styles.progress}>
-        <Text role="heading" variant="heading" align="center" isTabular>
-          {roundText}
-        </Text>
-        <ProgressBar label="Rounds finished" progress={comparison.votes.length / ROUND_COUNT} />
-      </View>
+      <ProgressBar label="Rounds finished" progress={comparison.votes.length / ROUND_COUNT} />
       <View style={styles.stage}>
         <View style={styles.tiles}>
           {BLIND_LABELS.map((label) => (
@@ -128,8 +132,7 @@ export function VoteButtons({ controls }: RoundProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: spacing.md, paddingTop: spacing.sm },
-  stage: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingTop: spacing.sm },
+  stage: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   tiles: { flexGrow: 1, flexDirection: 'row', gap: spacing.gap, maxHeight: MAX_TILE_HEIGHT },
   tile: {
     flex: 1,

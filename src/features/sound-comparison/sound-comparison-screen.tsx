@@ -3,15 +3,15 @@ import Star from 'lucide-react-native/icons/star';
 import { type ReactElement, useState } from 'react';
 
 import { StatusView } from '../../components/status-view';
-import { useSession } from '../runtime/runtime-context';
 import { useClientState } from '../runtime/use-client-state';
 import { useReceiver } from '../runtime/use-stored';
-import { SoundStatusView } from '../sound/sound-status-view';
+import { ResetOnReceiverSwitch } from '../shell/reset-on-receiver-switch';
 import { useSoundFavorites } from '../sound/use-sound-favorites';
-import { useSoundStatus } from '../sound/use-sound-status';
+import { hasSoundValues, useSoundStatus } from '../sound/use-sound-status';
 import { CandidatePicker } from './candidate-picker';
 import { type CandidatePair, listComparisonKinds } from './comparison-kinds';
 import { ComparisonLayout } from './comparison-layout';
+import { ComparisonStatus } from './comparison-status';
 import { RunningComparison } from './running-comparison';
 
 function ComparisonSetup({ onStart }: { onStart: (pair: CandidatePair) => void }): ReactElement {
@@ -23,13 +23,7 @@ function ComparisonSetup({ onStart }: { onStart: (pair: CandidatePair) => void }
   );
   const defaultKind = kinds.find(({ blockReason }) => blockReason === null) ?? kinds[0];
 
-  if (status !== 'ready' && status !== 'offline') {
-    return (
-      <ComparisonLayout>
-        <SoundStatusView status={status} />
-      </ComparisonLayout>
-    );
-  }
+  if (!hasSoundValues(status)) return <ComparisonStatus status={status} />;
   if (defaultKind === undefined) {
     return (
       <ComparisonLayout>
@@ -53,7 +47,11 @@ function ReceiverComparison(): ReactElement {
   return <RunningComparison candidates={candidates} />;
 }
 
-/** The key ends a running comparison, and so restores its receiver, when another is selected. */
+/** Selecting another receiver unmounts a running comparison, which restores its own receiver. */
 export function SoundComparisonScreen(): ReactElement {
-  return <ReceiverComparison key={useSession().record.id} />;
+  return (
+    <ResetOnReceiverSwitch>
+      <ReceiverComparison />
+    </ResetOnReceiverSwitch>
+  );
 }

@@ -47,7 +47,7 @@ function useRestoreOnUnmount(override: SoundOverride): void {
 export function useComparison(candidates: CandidatePair, onFinish: () => void): ComparisonControls {
   const runtime = useRuntime();
   const session = useSession();
-  const { isForeground } = useServices();
+  const { haptics, isForeground } = useServices();
   const [override] = useState(() => new SoundOverride(runtime, session));
   const [comparison, setComparison] = useState(() => startComparison(Math.random));
   const [playingLabel, setPlayingLabel] = useState<BlindLabel | null>(null);
@@ -89,6 +89,7 @@ export function useComparison(candidates: CandidatePair, onFinish: () => void): 
       return isSuccess;
     };
     runOperation(label, switchSound, `Couldn’t switch to ${label}.`, () => {
+      haptics.playStep();
       setPlayingLabel(label);
       setComparison((current) => markHeard(current, label));
     });

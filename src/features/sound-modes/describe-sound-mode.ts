@@ -15,7 +15,7 @@ const DESCRIPTIONS: [pattern: RegExp, description: string][] = [
   [/^Multi Channel In/, 'Each channel on its own speaker'],
   [/^Auro-3D$/, 'Adds a layer of sound above you'],
   [/^Auro/, 'Natural surround at ear level'],
-  [/^Mono Movie$/, 'Gives old mono films some space'],
+  [/^Mono Movie$/, 'Gives old mono movies some space'],
   [/^Rock Arena$/, 'The echo of a live concert'],
   [/^Jazz Club$/, 'Close and warm, like a small room'],
   [/^Matrix$/, 'A wider stage for stereo music'],

@@ -13,7 +13,7 @@ import { usePlayingSpeakers, useSignalAvailability, useSignalRefresh } from '../
 
 const TITLE = 'Signal details';
 
-/** The sheet's subtitle. It replaces the sheet, because a screen pushed over one opens inside it. */
+/** The sheet's subtitle. Like the sheet's other link, it replaces the sheet. */
 export function SignalSummaryLink(): ReactElement {
   useSignalRefresh();
   const router = useRouter();
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     gap: spacing.xxs,
+    paddingVertical: spacing.md,
     marginTop: -spacing.xxl - spacing.xs,
     marginBottom: -spacing.md,
   },

@@ -1,47 +1,41 @@
 import { useRouter } from 'expo-router';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
-import Power from 'lucide-react-native/icons/power';
 import Speaker from 'lucide-react-native/icons/speaker';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { type ReactElement, useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '../../components/banner';
 import { Button } from '../../components/button';
+import { IconButton } from '../../components/icon-button';
 import { Sheet } from '../../components/sheet';
 import { StatusView } from '../../components/status-view';
 import { listSoundModeSections } from '../../domain/sound-mode-choices';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { useSession } from '../runtime/runtime-context';
 import { useClientState, useDisplayedState, useIsConnected } from '../runtime/use-client-state';
-import { useExecuteAction } from '../runtime/use-execute-action';
 import { useReceiver } from '../runtime/use-stored';
+import { StandbyStatus, useIsInStandby } from '../zones/standby-status';
 import { SignalSummaryLink } from './signal-summary-link';
 import { SoundModePicker } from './sound-mode-picker';
+
+/** Above this text scale, a labeled button leaves too little width for the sheet's title. */
+const MAX_LABELED_FONT_SCALE = 1.3;
 
 /** The receiver's lists depend on the input and on its signal. */
 function useModeListRefresh(): void {
   const { client } = useSession();
   const isConnected = useIsConnected();
+  const isInStandby = useIsInStandby();
   const inputCode = useClientState(({ confirmed }) => confirmed.zones.main.inputCode);
   const audioFormat = useClientState(({ confirmed }) => confirmed.signal.audioFormat);
   useEffect(() => {
     client.refreshValues(['allSoundModes', 'activeGroupSoundModes']);
-  }, [client, isConnected, inputCode, audioFormat]);
+  }, [client, isConnected, isInStandby, inputCode, audioFormat]);
 }
 
-function ModeNotice({ isInStandby }: { isInStandby: boolean }): ReactElement | null {
-  const executeAction = useExecuteAction();
+function AllZoneStereoBanner(): ReactElement | null {
   const isAllZoneStereo = useDisplayedState((state) => state.isAllZoneStereo);
-  if (isInStandby) {
-    const turnOn = (): void => void executeAction({ type: 'setPower', zone: 'main', isOn: true });
-    return (
-      <Banner
-        tone="info"
-        icon={Power}
-        title="The receiver is in standby"
-        action={{ label: 'Turn on', onPress: turnOn }}
-      />
-    );
-  }
   if (!isAllZoneStereo) return null;
   return (
     <Banner
@@ -53,25 +47,24 @@ function ModeNotice({ isInStandby }: { isInStandby: boolean }): ReactElement | n
   );
 }
 
-export function SoundModesSheet(): ReactElement {
-  useModeListRefresh();
+/** Replaces the sheet, because a screen that is pushed over a sheet opens inside it. */
+function SoundCheckButton(): ReactElement {
   const router = useRouter();
+  const { fontScale } = useWindowDimensions();
+  const action = { label: 'Sound check', onPress: () => router.replace('/sound-check') };
+  if (fontScale <= MAX_LABELED_FONT_SCALE) return <Button variant="text" {...action} />;
+  return <IconButton icon={Stethoscope} iconColor="accentText" {...action} />;
+}
+
+function SoundModes(): ReactElement {
   const isConnected = useIsConnected();
   const commands = useReceiver(({ capabilities }) => capabilities.soundModeCommands);
-  const hasSignalDetails = useReceiver(({ capabilities }) => capabilities.hasSignalDetails);
   const sections = useDisplayedState((state) => listSoundModeSections(state, commands));
-  const isInStandby = useDisplayedState((state) => state.zones.main.power === false);
   return (
-    <Sheet
-      title="Sound mode"
-      accessory={
-        <Button variant="text" label="Sound check" onPress={() => router.replace('/sound-check')} />
-      }
-    >
-      {hasSignalDetails && <SignalSummaryLink />}
-      {isConnected ? <ModeNotice isInStandby={isInStandby} /> : <ConnectionBanner />}
+    <>
+      {isConnected ? <AllZoneStereoBanner /> : <ConnectionBanner />}
       {sections.length > 0 ? (
-        <SoundModePicker sections={sections} isDisabled={!isConnected || isInStandby} />
+        <SoundModePicker sections={sections} isDisabled={!isConnected} />
       ) : (
         <StatusView
           isCompact
@@ -80,6 +73,22 @@ export function SoundModesSheet(): ReactElement {
           title="No sound modes"
           message="This receiver hasn’t offered any modes to choose from."
         />
+      )}
+    </>
+  );
+}
+
+export function SoundModesSheet(): ReactElement {
+  useModeListRefresh();
+  const hasSignalDetails = useReceiver(({ capabilities }) => capabilities.hasSignalDetails);
+  const isInStandby = useIsInStandby();
+  return (
+    <Sheet title="Sound mode" accessory={<SoundCheckButton />}>
+      {hasSignalDetails && !isInStandby && <SignalSummaryLink />}
+      {isInStandby ? (
+        <StandbyStatus message="Turn the receiver on to choose a sound mode." />
+      ) : (
+        <SoundModes />
       )}
     </Sheet>
   );

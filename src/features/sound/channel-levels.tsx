@@ -15,7 +15,7 @@ import { formatLevel } from './setting-presentation';
 import { SpeakerMap } from './speaker-map';
 
 const HEADER = 'Channel levels';
-const FOOTER = 'Shows the speakers that the current sound mode uses.';
+const MAP_FOOTER = 'Shows the speakers that the current sound mode uses.';
 
 export function ChannelLevels(): ReactElement {
   const { haptics } = useServices();
@@ -46,9 +46,11 @@ export function ChannelLevels(): ReactElement {
   const channelLabel = CHANNEL_LABELS[channel] ?? channel;
   const trimDb = channelTrims[channel] ?? 0;
   const isDisabled = !isConnected || blockReason !== null;
+  const hasMap = channels.length > 1;
+  const mapFooter = hasMap ? MAP_FOOTER : undefined;
   return (
-    <ListSection header={HEADER} footer={blockReason === null ? FOOTER : `${blockReason}.`}>
-      {channels.length > 1 && (
+    <ListSection header={HEADER} footer={blockReason === null ? mapFooter : `${blockReason}.`}>
+      {hasMap && (
         <SpeakerMap
           channelTrims={channelTrims}
           selectedChannel={channel}
@@ -74,7 +76,7 @@ export function ChannelLevels(): ReactElement {
         }
       />
       <ListRow
-        title="Reset all to 0 dB"
+        title={hasMap ? 'Reset all to 0 dB' : 'Reset to 0 dB'}
         icon={RotateCcw}
         tone="accent"
         isDisabled={isDisabled || Object.values(channelTrims).every((value) => value === 0)}

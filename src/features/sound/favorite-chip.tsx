@@ -15,6 +15,7 @@ import { useCanCaptureSound } from './use-sound-status';
 
 /** Below this window width, three chips with icons do not fit on one line. */
 const MIN_WIDTH_WITH_ICON = 375;
+const SAVE_LABEL = 'Save this sound';
 
 function useHasRoomForIcon(): boolean {
   return useWindowDimensions().width >= MIN_WIDTH_WITH_ICON;
@@ -51,20 +52,22 @@ export function FavoriteChip({ favorite, onLongPress }: FavoriteChipProps): Reac
   );
 }
 
-interface EmptyFavoriteChipProps {
-  slot: number;
+interface SaveFavoriteChipProps {
+  /** Beside other chips, only the label's first word is shown. */
+  isCompact: boolean;
   onPress: () => void;
 }
 
-export function EmptyFavoriteChip({ slot, onPress }: EmptyFavoriteChipProps): ReactElement {
+export function SaveFavoriteChip({ isCompact, onPress }: SaveFavoriteChipProps): ReactElement {
   const hasRoomForIcon = useHasRoomForIcon();
+  const canCaptureSound = useCanCaptureSound();
   return (
     <Chip
-      label="Save"
-      spokenLabel={`Save favorite ${slot}`}
-      icon={hasRoomForIcon ? Plus : undefined}
+      label={isCompact ? 'Save' : SAVE_LABEL}
+      spokenLabel={SAVE_LABEL}
+      icon={hasRoomForIcon || !isCompact ? Plus : undefined}
       iconColor="accentText"
-      isDisabled={!useCanCaptureSound()}
+      isDisabled={!canCaptureSound}
       onPress={onPress}
       style={styles.chip}
     />

@@ -9,6 +9,7 @@ import { Button } from '../../components/button';
 import { PromptDialog } from '../../components/prompt-dialog';
 import { Text } from '../../components/text';
 import { useToast } from '../../components/toast';
+import { getNameKey } from '../../domain/name-matching';
 import {
   MAX_FAVORITE_NAME_LENGTH,
   SOUND_FAVORITE_SLOTS,
@@ -18,7 +19,7 @@ import { captureSoundSnapshot } from '../../domain/sound-snapshot';
 import { renameSoundFavorite, saveSoundFavorite } from '../../storage/sound-favorites';
 import { sizes, spacing } from '../../theme/metrics';
 import { useRuntime, useSession } from '../runtime/runtime-context';
-import { EmptyFavoriteChip, FavoriteChip } from './favorite-chip';
+import { FavoriteChip, SaveFavoriteChip } from './favorite-chip';
 import { useSoundFavorites } from './use-sound-favorites';
 import { useCanCaptureSound } from './use-sound-status';
 
@@ -35,6 +36,9 @@ export function SoundFavorites(): ReactElement {
   const canCaptureSound = useCanCaptureSound();
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
+  const freeSlot = SOUND_FAVORITE_SLOTS.find((slot) =>
+    favorites.every((favorite) => favorite.slot !== slot),
+  );
 
   function saveCurrentSound(slot: number, name: string): void {
     const snapshot = captureSoundSnapshot(client.getState().confirmed);
@@ -55,9 +59,7 @@ export function SoundFavorites(): ReactElement {
     onSubmit: (name: string) => void,
   ): ReactElement {
     const isNameTaken = (name: string): boolean =>
-      favorites.some(
-        (other) => other.slot !== slot && other.name.toLowerCase() === name.toLowerCase(),
-      );
+      favorites.some((other) => other.slot !== slot && getNameKey(other.name) === getNameKey(name));
     return (
       <PromptDialog
         {...texts}
@@ -91,22 +93,19 @@ export function SoundFavorites(): ReactElement {
         )}
       </View>
       <View style={styles.chips}>
-        {SOUND_FAVORITE_SLOTS.map((slot) => {
-          const favorite = favorites.find((candidate) => candidate.slot === slot);
-          return favorite === undefined ? (
-            <EmptyFavoriteChip
-              key={slot}
-              slot={slot}
-              onPress={() => setDialog({ kind: 'save', slot })}
-            />
-          ) : (
-            <FavoriteChip
-              key={slot}
-              favorite={favorite}
-              onLongPress={() => setDialog({ kind: 'actions', favorite })}
-            />
-          );
-        })}
+        {favorites.map((favorite) => (
+          <FavoriteChip
+            key={favorite.slot}
+            favorite={favorite}
+            onLongPress={() => setDialog({ kind: 'actions', favorite })}
+          />
+        ))}
+        {freeSlot !== undefined && (
+          <SaveFavoriteChip
+            isCompact={favorites.length > 0}
+            onPress={() => setDialog({ kind: 'save', slot: freeSlot })}
+          />
+        )}
       </View>
       <ActionMenu
         isVisible={dialog?.kind === 'list'}

@@ -8,16 +8,17 @@ import { CompactHeader } from '../../components/screen-header';
 import { StatusView } from '../../components/status-view';
 import { canCaptureSoundSnapshot } from '../../domain/sound-snapshot';
 import type { StateKey } from '../../protocol/control/queries';
-import { ConnectionBanner } from '../connection/connection-banner';
+import { ConnectionBanner, useHasConnectionFailed } from '../connection/connection-banner';
 import { useSession } from '../runtime/runtime-context';
 import { useReceiver } from '../runtime/use-stored';
+import { ResetOnReceiverSwitch } from '../shell/reset-on-receiver-switch';
 import { ChannelLevels } from './channel-levels';
 import { SETTING_SECTIONS } from './setting-presentation';
 import { SettingRow } from './setting-row';
 import { SoundFavorites } from './sound-favorites';
 import { SoundStatusView } from './sound-status-view';
 import { SoundTools } from './sound-tools';
-import { useSoundStatus } from './use-sound-status';
+import { hasSoundValues, useSoundStatus } from './use-sound-status';
 
 /** The probe that follows power-on reaches the settings within this time. */
 const PROBE_TIMEOUT_MS = 3_000;
@@ -91,17 +92,16 @@ function SoundControls(): ReactElement {
 
 export function SoundScreen(): ReactElement {
   const status = useSoundStatus();
+  const hasConnectionFailed = useHasConnectionFailed();
   useRefreshOnFocus();
   return (
     <Screen
       header={<CompactHeader title="Sound" onBack={() => router.back()} />}
-      footer={status === 'offline' || status === 'unreachable' ? <ConnectionBanner /> : undefined}
+      footer={hasConnectionFailed ? <ConnectionBanner /> : undefined}
     >
-      {status === 'ready' || status === 'offline' ? (
-        <SoundControls />
-      ) : (
-        <SoundStatusView status={status} />
-      )}
+      <ResetOnReceiverSwitch>
+        {hasSoundValues(status) ? <SoundControls /> : <SoundStatusView status={status} />}
+      </ResetOnReceiverSwitch>
       <SoundTools />
     </Screen>
   );

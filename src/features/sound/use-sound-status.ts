@@ -1,28 +1,34 @@
-import type { ClientState } from '../../receiver/client-state';
-import { useClientState } from '../runtime/use-client-state';
+import { useHasConnectionFailed } from '../connection/connection-banner';
+import { useClientState, useDisplayedState } from '../runtime/use-client-state';
+import { type UnavailableReason, useUnavailableReason } from './use-unavailable-reason';
 
-/** `offline` still has values to show, from before the connection was lost; `unreachable` has none. */
-export type SoundStatus = 'ready' | 'offline' | 'unreachable' | 'http' | 'standby' | 'loading';
+/** `stale` has values from before the connection was lost; `disconnected` has none. */
+export type SoundStatus = 'ready' | 'stale' | 'loading' | UnavailableReason;
 
-function getSoundStatus(state: ClientState): SoundStatus {
-  const { connection, displayed } = state;
-  const hasValues = Object.keys({ ...displayed.settings, ...displayed.channelTrims }).length > 0;
-  if (connection.status === 'unreachable' || connection.status === 'busy') {
-    return hasValues ? 'offline' : 'unreachable';
-  }
-  if (connection.status !== 'connected') return hasValues ? 'offline' : 'loading';
-  if (connection.transport === 'http') return 'http';
-  if (displayed.zones.main.power === false || state.isTurningOn) return 'standby';
-  return hasValues || state.probeStage === 'complete' ? 'ready' : 'loading';
+function useIsProbeComplete(): boolean {
+  return useClientState(({ probeStage }) => probeStage === 'complete');
 }
 
 export function useSoundStatus(): SoundStatus {
-  return useClientState(getSoundStatus);
+  const unavailableReason = useUnavailableReason();
+  const hasConnectionFailed = useHasConnectionFailed();
+  const isProbeComplete = useIsProbeComplete();
+  const hasValues = useDisplayedState(
+    ({ settings, channelTrims }) => Object.keys({ ...settings, ...channelTrims }).length > 0,
+  );
+  if (unavailableReason === 'disconnected') {
+    if (hasValues) return 'stale';
+    return hasConnectionFailed ? 'disconnected' : 'loading';
+  }
+  return unavailableReason ?? (hasValues || isProbeComplete ? 'ready' : 'loading');
+}
+
+export function hasSoundValues(status: SoundStatus): status is 'ready' | 'stale' {
+  return status === 'ready' || status === 'stale';
 }
 
 /** A snapshot needs every value, so it also waits for the current connection's probe. */
 export function useCanCaptureSound(): boolean {
-  return useClientState(
-    (state) => getSoundStatus(state) === 'ready' && state.probeStage === 'complete',
-  );
+  const isProbeComplete = useIsProbeComplete();
+  return useSoundStatus() === 'ready' && isProbeComplete;
 }
