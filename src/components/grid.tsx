@@ -1,8 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
-
-const LARGE_FONT_SCALE = 1.4;
+import { useIsLargeText } from './use-is-large-text';
 
 interface GridProps {
   /** Halved at large text sizes. */
@@ -12,8 +11,7 @@ interface GridProps {
 
 /** Equal columns. A child with `flexGrow: 1` takes the height of its row. */
 export function Grid({ columnCount, children }: GridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const fittingCount = fontScale >= LARGE_FONT_SCALE ? Math.ceil(columnCount / 2) : columnCount;
+  const fittingCount = useIsLargeText() ? Math.ceil(columnCount / 2) : columnCount;
   // Rounded down, because a sum just above 100 % wraps the last column.
   const widthPercent = Math.floor(10_000 / fittingCount) / 100;
   return (

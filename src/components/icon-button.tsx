@@ -6,7 +6,6 @@ import { radii, sizes } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { Icon } from './icon';
 import { PressableBase, type PressableRole } from './pressable-base';
-import { Spinner } from './spinner';
 import { useControlColor } from './surface';
 import { useHoldToRepeat } from './use-hold-to-repeat';
 
@@ -34,8 +33,6 @@ interface IconButtonProps {
   role?: PressableRole;
   isSelected?: boolean;
   isDisabled?: boolean;
-  /** Shows a spinner; the button stays operable. */
-  isBusy?: boolean;
   /** Repeats `onPress` while the button is held. */
   shouldRepeat?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -78,11 +75,7 @@ export function IconButton({
         style,
       ]}
     >
-      {stateProps.isBusy ? (
-        <Spinner color={iconColor} />
-      ) : (
-        <Icon icon={icon} size={iconSize} color={iconColor} isFilled={isIconFilled} />
-      )}
+      <Icon icon={icon} size={iconSize} color={iconColor} isFilled={isIconFilled} />
     </PressableBase>
   );
 }

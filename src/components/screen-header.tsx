@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme/metrics';
+import { sizes, spacing } from '../theme/metrics';
 import type { LabeledAction } from './button';
 import { IconButton } from './icon-button';
 import { PressableBase } from './pressable-base';
@@ -10,6 +10,7 @@ import { Text } from './text';
 
 /** Three items share one line, so the compact header scales less than body text. */
 const MAX_COMPACT_FONT_SCALE = 1.3;
+const TEXT_BUTTON_WIDTH = 72;
 
 interface LargeHeaderProps {
   title: string;
@@ -72,9 +73,15 @@ export function CompactHeader({
   action,
   children,
 }: CompactHeaderProps): ReactElement {
+  // Both sides have the same width, which centers the title.
+  const hasTextButton = backVariant === 'cancel' || action !== undefined;
+  const sideStyle = [
+    styles.side,
+    { minWidth: hasTextButton ? TEXT_BUTTON_WIDTH : sizes.minTarget },
+  ];
   return (
     <View style={styles.compactHeader}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         {backVariant === 'cancel' ? (
           <HeaderButton label="Cancel" onPress={onBack} />
         ) : (
@@ -99,7 +106,7 @@ export function CompactHeader({
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailingSide]}>
+      <View style={[sideStyle, styles.trailingSide]}>
         {children}
         {action && <HeaderButton {...action} isStrong />}
       </View>
@@ -120,7 +127,7 @@ const styles = StyleSheet.create({
   largeActions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   compactHeader: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.sm },
   compactTitle: { flexShrink: 1, paddingHorizontal: spacing.xs },
-  side: { flexGrow: 1, flexBasis: 0, minWidth: 72, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center' },
   trailingSide: { justifyContent: 'flex-end' },
   backButton: { marginLeft: -spacing.md },
   textButton: { justifyContent: 'center' },

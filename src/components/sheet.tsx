@@ -1,9 +1,11 @@
-import type { NativeStackNavigationOptions } from 'expo-router';
+import { router, type NativeStackNavigationOptions } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { useStyles, type Theme } from '../theme/theme';
+import { IconButton } from './icon-button';
 import { IsOnSurfaceContext } from './surface';
 import { Text } from './text';
 
@@ -65,6 +67,8 @@ export function Sheet({ title, subtitle, accessory, children }: SheetProps): Rea
             )}
           </View>
           {accessory}
+          {/* An iPhone in landscape shows the sheet full screen, where no swipe dismisses it. */}
+          <IconButton icon={X} label="Close" iconSize={20} onPress={() => router.back()} />
         </View>
         {children}
       </IsOnSurfaceContext>
@@ -80,7 +84,7 @@ const createStyles = ({ colors }: Theme) =>
       maxWidth: sizes.maxContentWidth,
       alignSelf: 'center',
       gap: spacing.lg,
-      paddingTop: spacing.xxl + spacing.xs,
+      paddingTop: spacing.xl,
       paddingHorizontal: spacing.xl,
     },
     grabber: {

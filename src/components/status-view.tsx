@@ -9,6 +9,8 @@ import { PressableBase } from './pressable-base';
 import { Text } from './text';
 
 const SHORT_WINDOW_HEIGHT = 700;
+/** In a shorter window, such as a phone in landscape, the icon would displace the text. */
+const MIN_ICON_WINDOW_HEIGHT = 500;
 
 interface StatusViewProps {
   icon: LucideIcon;
@@ -51,7 +53,7 @@ export function StatusView({
           {hero}
         </PressableBase>
       ) : (
-        hero
+        height >= MIN_ICON_WINDOW_HEIGHT && hero
       )}
       <View style={styles.texts}>
         <Text role="heading" variant={isCompact ? 'heading' : 'heroTitle'} align="center">

@@ -14,6 +14,7 @@ import { typography } from '../theme/typography';
 import { InlineMessage } from './inline-message';
 import { useControlColor } from './surface';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -26,6 +27,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   counterLimit?: number;
   /** `title` is a card with large text, `code` a monospace pill. */
   variant?: 'regular' | 'title' | 'code';
+  /** A decoration, omitted at large text sizes. */
   leading?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
@@ -44,6 +46,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const backgroundColor = useControlColor();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accentText : backgroundColor;
@@ -57,7 +60,7 @@ export function TextField({
         </Text>
       )}
       <View style={[styles.box, boxStyles[variant], { backgroundColor, borderColor }]}>
-        {leading}
+        {!isLargeText && leading}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
@@ -79,6 +82,7 @@ export function TextField({
           <Text
             variant="caption"
             color={length > counterLimit ? 'danger' : 'textSecondary'}
+            maxFontSizeMultiplier={1.2}
             isTabular
           >
             {`${length}/${counterLimit}`}

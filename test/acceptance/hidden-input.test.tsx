@@ -9,7 +9,7 @@ test('omits an input that was hidden on the demo receiver from the Inputs sheet'
   await startDemo();
   await pressButton('Demo controls');
   await pressButton('Hide Blu-ray');
-  await pressButton('Done');
+  await pressButton('Close');
   await pressButton(/^Input/);
   expect(screen.getByRole('radio', { name: 'Apple TV' })).toBeOnTheScreen();
   expect(screen.queryByRole('radio', { name: 'Blu-ray' })).toBeNull();
