@@ -10,6 +10,7 @@ import { Button } from '../../components/button';
 import { IconButton } from '../../components/icon-button';
 import { Sheet } from '../../components/sheet';
 import { StatusView } from '../../components/status-view';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { listSoundModeSections } from '../../domain/sound-mode-choices';
 import { ConnectionBanner } from '../connection/connection-banner';
 import { useSession } from '../runtime/runtime-context';
@@ -51,8 +52,10 @@ function AllZoneStereoBanner(): ReactElement | null {
 function SoundCheckButton(): ReactElement {
   const router = useRouter();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const action = { label: 'Sound check', onPress: () => router.replace('/sound-check') };
-  if (fontScale <= MAX_LABELED_FONT_SCALE) return <Button variant="text" {...action} />;
+  if (!isNarrow && fontScale <= MAX_LABELED_FONT_SCALE)
+    return <Button variant="text" {...action} />;
   return <IconButton icon={Stethoscope} iconColor="accentText" {...action} />;
 }
 
