@@ -18,7 +18,7 @@ interface BackgroundQueriesOptions {
 }
 
 /**
- * The queries that nobody asked for: the heartbeat, and a slow resync that repairs the state after
+ * Queries that no action requested: the heartbeat, and a slow resync that repairs the state after
  * a lost report. They and their replies stay out of the traffic log.
  */
 export class BackgroundQueries {

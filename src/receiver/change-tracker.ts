@@ -112,7 +112,7 @@ export class ChangeTracker {
       this.settleChange(pending, 'superseded');
       return;
     }
-    pending.options = { ...pending.options, shouldResend: false };
+    this.options.queue.removeEntry(getChangeKey(pending.change));
     pending.resolve({ status: 'superseded', change: pending.change });
   }
 
@@ -123,7 +123,7 @@ export class ChangeTracker {
     queue.enqueueEntry({
       key: getChangeKey(pending.change),
       priority: getPriority(pending.change),
-      isHoldable: !isBeforeHold && !stateTracker.isWakingChange(pending.change),
+      isHoldable: !isBeforeHold && !stateTracker.isLeavingStandby(pending.change),
       write: () => this.writeChange(pending),
     });
   }
@@ -237,6 +237,8 @@ export class ChangeTracker {
   private settleChange(pending: PendingChange, status: ChangeStatus): void {
     const key = getChangeKey(pending.change);
     this.stopVerification(pending);
+    // A subscriber can replace a change while a list of changes is being settled.
+    if (this.pendingByKey.get(key) !== pending) return;
     this.options.queue.removeEntry(key);
     this.pendingByKey.delete(key);
     pending.resolve({ status, change: pending.change });

@@ -16,7 +16,7 @@ export interface ConfirmationContext {
   /** The reported mode at the time of the write. */
   previousSoundMode: string | null;
   /** False while an unchanged mode can mean that the command was ignored or is not shown yet. */
-  isCommandSurelyApplied: boolean;
+  canAssumeApplied: boolean;
 }
 
 export function isGroupChange(change: Change): boolean {
@@ -34,7 +34,7 @@ export function getConfirmationKey(change: Change, hasSoundModeGroupReports: boo
 function isModeConfirmed(command: string, name: string, context: ConfirmationContext): boolean {
   if (name === ALL_ZONE_STEREO) return false;
   if (name !== context.previousSoundMode || getCommandForMode(name) === command) return true;
-  return canSelectAnyMode(command) && context.isCommandSurelyApplied;
+  return canSelectAnyMode(command) && context.canAssumeApplied;
 }
 
 /** `unrelated`: the report says nothing about the value that `change` sets. */

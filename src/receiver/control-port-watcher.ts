@@ -6,13 +6,13 @@ import type { Transport, TransportHandlers } from './transport';
 
 const QUEUE_KEY = 'controlPortTrial';
 const TRIAL_TIMEOUT_MS = 2_000;
-/** A receiver may need a moment to release the connection that this app has just closed. */
+/** A receiver may be slow to release the connection that this app has just closed. */
 const MIN_TRIAL_DELAY_MS = 300;
 
 export interface ControlPortWatcherOptions {
   queue: CommandQueue;
   openTransport: (handlers: TransportHandlers) => Transport;
-  /** Takes over the transport that answered, and returns the handlers of its later events. */
+  /** Receives the transport that answered, and returns the handlers of its later events. */
   onPortFree: (transport: Transport) => TransportHandlers;
 }
 

@@ -131,7 +131,7 @@ export class Prober {
   private writeQuery(key: StateKey): boolean {
     const prerequisiteKey = PREREQUISITE_KEYS[key];
     if (prerequisiteKey !== undefined && !this.answeredKeys.has(prerequisiteKey)) return false;
-    // One `Z2?` reply has three values, so its power line does not stand for the others.
+    // One `Z2?` reply has three values, so its power line does not imply the others.
     const hasSingleValue = !LIST_KEYS.includes(key) && !/^zone\d\.power$/.test(key);
     if (hasSingleValue && this.answeredKeys.has(key)) return false;
     this.options.writeLine(getQuery(key));

@@ -8,7 +8,7 @@ import { getChangeKey, getQuery, getStateKey, type StateKey } from '../protocol/
 import { BackgroundQueries } from './background-queries';
 import { ChangeTracker } from './change-tracker';
 import type { ClientState } from './client-state';
-import { CommandQueue, PRIORITY } from './command-queue';
+import { CommandQueue } from './command-queue';
 import type { Report } from './confirmation-rules';
 import {
   ConnectionSupervisor,
@@ -48,7 +48,7 @@ export class ReceiverClient implements Observable<ClientState> {
   private readonly state: ObservableValue<ClientState>;
   private connectionState = IDLE_CONNECTION_STATE;
   private isPublishingPaused = false;
-  private isWaking = false;
+  private isTurningOn = false;
 
   constructor(private readonly options: ReceiverClientOptions) {
     const sharedOptions = {
@@ -113,8 +113,15 @@ export class ReceiverClient implements Observable<ClientState> {
   /** A volume is clamped when it is written. Nothing is kept for a later connection. */
   applyChange(change: Change, options: ChangeOptions = {}): Promise<ChangeOutcome> {
     if (!this.isConnected()) return Promise.resolve({ status: 'disconnected', change });
-    if (this.stateTracker.isWakingChange(change) && !this.isWaking) this.startPowerOnDelay();
-    return this.changeTracker.applyChange(change, options);
+    if (this.stateTracker.isLeavingStandby(change) && !this.isTurningOn) this.startPowerOnDelay();
+    // A subscriber must not see the superseded changes removed before this one is added.
+    this.isPublishingPaused = true;
+    try {
+      return this.changeTracker.applyChange(change, options);
+    } finally {
+      this.isPublishingPaused = false;
+      this.publishState();
+    }
   }
 
   /** Resolves with whether the receiver reported the value in answer to a new query. */
@@ -125,13 +132,7 @@ export class ReceiverClient implements Observable<ClientState> {
   /** Queries values that may be unsupported or slow, without waiting for them. */
   refreshValues(keys: StateKey[]): void {
     if (!this.isConnected() || this.isOverHttp()) return;
-    for (const query of keys.map(getQuery)) {
-      const write = (): boolean => {
-        this.writeLine(query);
-        return true;
-      };
-      this.queue.enqueueEntry({ key: query, priority: PRIORITY.probe, isHoldable: true, write });
-    }
+    keys.forEach((key) => this.valueReader.refreshValue(key));
   }
 
   /** Writes `line` as it is, without the volume clamp. Resolves with whether it was written. */
@@ -200,14 +201,14 @@ export class ReceiverClient implements Observable<ClientState> {
     const { stateTracker } = this;
     const key = getStateKey(report);
     const wasReported = stateTracker.reportedKeys.has(key);
-    const isWaking = stateTracker.isWakingChange(report);
+    const isLeavingStandby = stateTracker.isLeavingStandby(report);
     const previousState = stateTracker.state;
     stateTracker.applyReport(report, key);
     const isChange = stateTracker.state !== previousState;
 
     if (isChange && wasReported) {
       this.supervisor.connection?.allowStall(getStallMs(report));
-      if (isWaking && this.powerOnDelay.phase === 'ended') this.startPowerOnDelay();
+      if (isLeavingStandby && this.powerOnDelay.phase === 'ended') this.startPowerOnDelay();
       this.refreshReportedValues(listDependentKeys(report, stateTracker.state));
     }
     if (isPowerReportMissing(report, stateTracker.state)) {
@@ -235,11 +236,11 @@ export class ReceiverClient implements Observable<ClientState> {
       this.refreshReportedValues(listDependentKeys(change, this.stateTracker.state));
     }
     // The delay started with the request, to hold other commands. It counts from the write.
-    if (this.stateTracker.isWakingChange(change)) this.startPowerOnDelay();
+    if (this.stateTracker.isLeavingStandby(change)) this.startPowerOnDelay();
   }
 
   private startPowerOnDelay(): void {
-    this.isWaking = true;
+    this.isTurningOn = true;
     this.powerOnDelay.start();
   }
 
@@ -281,16 +282,16 @@ export class ReceiverClient implements Observable<ClientState> {
       reportedKeys: stateTracker.reportedKeys,
       pendingKeys: pendingChanges.map(({ change }) => getChangeKey(change)),
       probeStage: this.prober.stage,
-      isTurningOn: this.isWaking,
+      isTurningOn: this.isTurningOn,
     };
   }
 
   private publishState(): void {
     if (this.isPublishingPaused) return;
     const { phase } = this.powerOnDelay;
-    const isAccepting =
+    const isVerified =
       phase === 'verifying' && this.changeTracker.isIdle() && this.valueReader.isIdle();
-    if (phase === 'ended' || isAccepting) this.isWaking = false;
+    if (phase === 'ended' || isVerified) this.isTurningOn = false;
     this.state.setState(this.createState());
   }
 }

@@ -82,12 +82,12 @@ describe('profiles', () => {
     expect(describeReceiver({ modelCode })).toMatchObject({ profileId, mode });
   });
 
-  test('the described zone count outranks the profile', () => {
+  test('the described zone count overrides the profile', () => {
     const receiver = describeReceiver({ modelCode: 'AVC-A10H', zoneCount: 2 });
     expect(receiver.capabilities.zoneCount).toBe(2);
   });
 
-  test('the described model outranks the reported one', () => {
+  test('the described model overrides the reported one', () => {
     const receiver = describeReceiver({ modelCode: 'SR6012' });
     expect(reportKeys(receiver, [], { reportedModelName: 'AVRX2000' }).modelCode).toBe('SR6012');
   });

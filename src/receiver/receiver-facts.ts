@@ -138,7 +138,7 @@ function applyReportedModel(receiver: Receiver, reportedName: string | null): Re
   if (receiver.modelCode !== null || reportedName === null) return receiver;
   const modelCode = reportedName.replace(/^(AVR|AVC|DRA|RCD)(?!-)/, '$1-').replace(/^MCR/, 'M-CR');
   const namedReceiver = applyModel(receiver, modelCode, null);
-  // The name outranks a reply to `ZM?`, which some CD receivers give.
+  // The name overrides a reply to `ZM?`, which some CD receivers give.
   return findCategory(modelCode) === 'cdReceiver' && !receiver.isScaleDescribed
     ? applyCategory(namedReceiver, false, null)
     : namedReceiver;

@@ -92,7 +92,7 @@ export class StateTracker {
   }
 
   /** Whether `change` starts the period in which the receiver ignores commands. */
-  isWakingChange(change: Change | Report): boolean {
+  isLeavingStandby(change: Change | Report): boolean {
     if (!isPowerOn(change)) return false;
     const zones = change.kind === 'power' && change.zone !== 'main' ? ZONE_IDS : ['main' as const];
     return zones.every((zone) => this.state.zones[zone].power !== true);

@@ -36,6 +36,16 @@ export class ValueReader {
     return result;
   }
 
+  /** Queries once, at the lowest priority. The queue key is the query. */
+  refreshValue(key: StateKey): void {
+    const query = getQuery(key);
+    const write = (): boolean => {
+      this.writeLine(query);
+      return true;
+    };
+    this.queue.enqueueEntry({ key: query, priority: PRIORITY.probe, isHoldable: true, write });
+  }
+
   isIdle(): boolean {
     return this.readsByKey.size === 0;
   }

@@ -51,7 +51,7 @@ export class VerificationPolicy {
     return this.isPolled(pending) ? RESEND_INTERVAL_MS : QUERY_DELAY_MS;
   }
 
-  /** Asked when a report shows that the old value stands. */
+  /** Call when a report shows that the value is unchanged. */
   shouldResend(pending: PendingChange): boolean {
     const isLagging = this.isOverHttp() && this.powerOnDelay.isAcceptingCommands;
     const delayMs = isLagging ? HTTP_LAG_MS : getResendDelayMs(pending);
@@ -79,14 +79,14 @@ export class VerificationPolicy {
     return {
       hasSoundModeGroupReports: this.stateTracker.hasSoundModeGroupReports(),
       previousSoundMode: pending.previousSoundMode,
-      isCommandSurelyApplied: this.isOverHttp()
+      canAssumeApplied: this.isOverHttp()
         ? getMsSinceWrite(pending) >= HTTP_LAG_MS
         : !pending.wasQueried || this.powerOnDelay.isAcceptingCommands,
     };
   }
 
   private isResendable({ change, options }: PendingChange): boolean {
-    if (this.isOverHttp() && isGroupChange(change)) return false;
+    if (options.signal?.aborted || (this.isOverHttp() && isGroupChange(change))) return false;
     return (
       options.shouldResend === true || isPowerOn(change) || this.powerOnDelay.phase !== 'ended'
     );

@@ -56,7 +56,7 @@ export function updateReceiver(
   runTransaction(store, () => store.database.setCell('receivers', id, 'receiver', { ...receiver }));
 }
 
-/** If it was the default, the first real receiver takes over, else the demo. */
+/** If it was the default, the first real receiver becomes the default, else the demo. */
 export function removeReceiver(store: AppStore, id: string): void {
   runTransaction(store, () => {
     replaceScenes(store, id, []);

@@ -150,27 +150,30 @@ describe('after an address change', () => {
     expect([getReceiver(store, receiverId)?.host, getStatus()]).toEqual([NEW_HOST, 'connected']);
   });
 
-  async function createIntruderContext() {
+  async function createReassignedAddressContext() {
     const context = await createContext();
-    const intruder = new SimulatedReceiver({ macAddress: '0005CD999999', host: '192.168.1.200' });
-    const intruderLines: string[] = [];
-    intruder.subscribeToCommands(({ line }) => intruderLines.push(line));
-    intruder.renameInput('BD', 'Other player');
+    const otherReceiver = new SimulatedReceiver({
+      macAddress: '0005CD999999',
+      host: '192.168.1.200',
+    });
+    const otherReceiverLines: string[] = [];
+    otherReceiver.subscribeToCommands(({ line }) => otherReceiverLines.push(line));
+    otherReceiver.renameInput('BD', 'Other player');
     context.standIns.isForeground.setState(false);
     const oldHost = context.simulator.options.host;
     context.standIns.network.moveReceiver(context.simulator, NEW_HOST);
-    context.standIns.network.moveReceiver(intruder, oldHost);
+    context.standIns.network.moveReceiver(otherReceiver, oldHost);
     await settlePromise(context.runtime.executeAction(createSetMute(true), { isExternal: true }));
-    return { ...context, intruderLines };
+    return { ...context, otherReceiverLines };
   }
 
   test('another receiver at the old address gets no command', async () => {
-    const { intruderLines } = await createIntruderContext();
-    expect(intruderLines.filter((line) => !line.endsWith('?'))).toEqual([]);
+    const { otherReceiverLines } = await createReassignedAddressContext();
+    expect(otherReceiverLines.filter((line) => !line.endsWith('?'))).toEqual([]);
   });
 
   test('a widget request reaches the receiver at its new address', async () => {
-    const { simulator } = await createIntruderContext();
+    const { simulator } = await createReassignedAddressContext();
     expect(simulator.getState().zones.main.mute).toBe(true);
   });
 });

@@ -168,7 +168,7 @@ describe('a unit without a description or a VIALL reply', () => {
   });
 });
 
-test('a description outranks the model that discovery found', async () => {
+test('a description overrides the model that discovery found', async () => {
   expect((await addModel(MODELS.mCr610, {}, 'AVR-X2000')).modelCode).toBe('M-CR610');
 });
 

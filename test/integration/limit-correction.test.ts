@@ -105,3 +105,12 @@ describe('Night Mode by voice with a second receiver', () => {
     expect(standIns.study.getState().zones.main.volumeRaw).toBe(45);
   });
 });
+
+test('a power-off discards a queued correction', async () => {
+  const { runtime, listCommands } = await createConnectedRuntime(MUTED);
+  void runtime.executeAction(NIGHT_MODE_ON);
+  await jest.advanceTimersByTimeAsync(30);
+  void runtime.executeAction(createSetPower(false));
+  await jest.advanceTimersByTimeAsync(8_000);
+  expect(listCommands()).toEqual(['ZMOFF']);
+});

@@ -128,3 +128,15 @@ test('a mute at any moment of a cold scene is not cancelled by the scene', async
   }
   expect(unmutedDelaysMs).toEqual([]);
 });
+
+test('a cancelled scene’s mode is not resent after power-on', async () => {
+  const { runtime, simulator, store, receiverId, listCommands } =
+    await createConnectedRuntime(IN_STANDBY);
+  addSampleScene(store, receiverId, { inputCode: 'NET', soundMode: 'GAME', volumeRaw: 60 });
+  simulator.setFaults({ ignoredCommandPrefixes: ['MSGAME'] });
+  void runtime.executeAction(SCENE);
+  await jest.advanceTimersByTimeAsync(1_600);
+  void runtime.executeAction(createSetVolume(20));
+  await jest.advanceTimersByTimeAsync(8_000);
+  expect(listCommands()).toEqual(['ZMON', 'MSGAME', 'MV20']);
+});

@@ -1,4 +1,5 @@
 import { addSampleScene } from '../../dev/sample-data';
+import { Runtime } from '../../src/actions/runtime';
 import { MODELS } from '../../src/demo/models';
 import type { SimulatorOptions } from '../../src/demo/simulator-options';
 import type { SceneFields } from '../../src/domain/scene';
@@ -226,5 +227,15 @@ test('turns All Zone Stereo off when a cold request needs another mode', async (
   standIns.isForeground.setState(false);
   simulator.pressRemoteCommand('MNZST ON');
   await settlePromise(runtime.executeAction(action, { isExternal: true }));
+  expect(simulator.getState().soundModeGroup).toBe('GAM');
+});
+
+test('turns All Zone Stereo off when it was already on before a restart', async () => {
+  const { action, standIns, simulator, runtime } = await createSceneRuntime({ inputCode: 'NET' });
+  simulator.pressRemoteCommand('MNZST ON');
+  await jest.advanceTimersByTimeAsync(2_000);
+  runtime.dispose();
+  const restartedRuntime = new Runtime(standIns.services);
+  await settlePromise(restartedRuntime.executeAction(action, { isExternal: true }));
   expect(simulator.getState().soundModeGroup).toBe('GAM');
 });

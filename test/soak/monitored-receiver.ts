@@ -2,9 +2,11 @@ import { addSampleScene, addSimulatedReceiver, SAMPLE_SCENES } from '../../dev/s
 import type { Runtime } from '../../src/actions/runtime';
 import type { SimulatedReceiver } from '../../src/demo/simulated-receiver';
 import type { Action } from '../../src/domain/action';
-import { listZoneIds } from '../../src/domain/zones';
+import { listZoneIds, ZONE_IDS } from '../../src/domain/zones';
+import { subscribeToStore } from '../../src/storage/app-store';
 import { getReceiver } from '../../src/storage/receivers';
 import { monitorLimit, readVolumeCommand } from '../support/limit-monitor';
+import { canCauseCommand, getCommandZone } from './command-causes';
 
 /** Watches what one simulated receiver is sent, and compares its state with the displayed one. */
 export class MonitoredReceiver {
@@ -17,8 +19,11 @@ export class MonitoredReceiver {
   commandCount = 0;
   runningActionCount = 0;
   private lastWriteAt = -Infinity;
-  /** The running actions that have not lived through a lost connection. */
-  private readonly liveActions = new Set<Action>();
+  /** The running actions that started after the last lost connection. */
+  private readonly currentActions = new Set<Action>();
+  /** Each zone's limits since the last lost connection, as `zone limitRaw`. */
+  private readonly connectionLimits = new Set<string>();
+  private readonly zonesWithVolumeWrite = new Set<string>();
 
   constructor(
     private readonly runtime: Runtime,
@@ -30,20 +35,26 @@ export class MonitoredReceiver {
     this.session = runtime.sessions.getSession(getReceiver(store, this.id)!);
     this.limitMonitor = monitorLimit(store, this.id, simulator);
     simulator.subscribeToCommands(({ line }) => this.checkWrite(line));
+    subscribeToStore(store, () => this.recordLimits());
     let wasConnected = false;
     this.session.client.subscribe(() => {
       const isConnected = this.session.client.isConnected();
-      if (wasConnected && !isConnected) this.liveActions.clear();
+      if (wasConnected && !isConnected) {
+        this.currentActions.clear();
+        this.connectionLimits.clear();
+        this.zonesWithVolumeWrite.clear();
+      }
+      if (isConnected && !wasConnected) this.recordLimits();
       wasConnected = isConnected;
     });
   }
 
   async runAction(action: Action, isExternal: boolean) {
-    this.liveActions.add(action);
+    this.currentActions.add(action);
     this.runningActionCount += 1;
     await this.runtime.executeAction(action, { receiverId: this.id, isExternal });
     this.runningActionCount -= 1;
-    this.liveActions.delete(action);
+    this.currentActions.delete(action);
   }
 
   compareStates(eventIndex: number) {
@@ -71,15 +82,22 @@ export class MonitoredReceiver {
     this.lastWriteAt = Date.now();
     if (line.endsWith('?')) return;
     this.commandCount += 1;
-    if (this.liveActions.size === 0 && !this.isCorrection(line)) this.replayedCommands.push(line);
+    this.recordLimits();
+    const hasCause = [...this.currentActions].some((action) => canCauseCommand(action, line));
+    if (!hasCause && !this.isCorrection(line)) this.replayedCommands.push(line);
+    if (readVolumeCommand(line) !== null) this.zonesWithVolumeWrite.add(getCommandZone(line));
   }
 
-  /** The app lowers a volume to the limit, and mutes again, without an action of this receiver. */
+  private recordLimits() {
+    for (const zone of ZONE_IDS) {
+      this.connectionLimits.add(`${zone} ${this.session.record.getVolumeLimit(zone).limitRaw}`);
+    }
+  }
+
+  /** The app lowers a volume to a limit, and mutes again, without an action of this receiver. */
   private isCorrection(line: string) {
     const command = readVolumeCommand(line);
-    if (command === null) return line.endsWith('MUON');
-    return (
-      command.volumeRaw <= this.session.client.getState().confirmed.zones[command.zone].volumeRaw!
-    );
+    if (command !== null) return this.connectionLimits.has(`${command.zone} ${command.volumeRaw}`);
+    return line.endsWith('MUON') && this.zonesWithVolumeWrite.has(getCommandZone(line));
   }
 }

@@ -54,7 +54,12 @@ async function runQuietPeriod() {
 beforeAll(async () => {
   jest.useFakeTimers();
   standIns = new StandIns({
-    simulator: { powerOnDelayMs: 2_000, powerOnVolumeRaw: 75, volumeLimitsRaw: { main: 80 } },
+    simulator: {
+      powerOnDelayMs: 2_000,
+      powerOnVolumeRaw: 75,
+      volumeLimitsRaw: { main: 80 },
+      clientReleaseDelayMs: 30,
+    },
   });
   runtime = new Runtime(standIns.services);
   await runtime.storage.loadStore();
@@ -101,7 +106,7 @@ test('no write breaks the spacing', () => {
   expect(receivers.flatMap((receiver) => receiver.spacingViolations)).toEqual([]);
 });
 
-test('no command is replayed after a lost connection', () => {
+test('every command has its cause on the current connection', () => {
   expect(receivers.flatMap((receiver) => receiver.replayedCommands)).toEqual([]);
 });
 

@@ -24,7 +24,7 @@ function listModeKeys(client: ReceiverClient, command: string): StateKey[] {
 
 function isModeActive(client: ReceiverClient, command: string): boolean {
   const { displayed, pendingKeys } = client.getState();
-  // A request for the pending command takes over its confirmation, without a second write.
+  // A request for the pending command shares its confirmation, without a second write.
   if (pendingKeys.includes('soundMode') && displayed.soundMode === command) return false;
   const group = getGroupOfCommand(command);
   return group === null

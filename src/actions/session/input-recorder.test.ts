@@ -30,7 +30,7 @@ function createRecorder({ receiverFields = {}, storedInputs = [], httpReply = 40
 
 beforeEach(() => jest.useFakeTimers());
 
-test("port 23's lists outrank HTTP and the description", async () => {
+test("port 23's lists override HTTP and the description", async () => {
   const { recorder, confirmed, recordCodes } = createRecorder({ httpReply: HTTP_LIST });
   recorder.describedCodes = ['PHONO'];
   confirmed.inputNames = { CD: 'Discs' };

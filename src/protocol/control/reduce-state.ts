@@ -40,8 +40,8 @@ function setInputEntry<Value>(
   inputCode: string,
   value: Value,
 ): Record<string, Value> {
-  const hasRoom = inputCode in record || Object.keys(record).length < MAX_INPUT_COUNT;
-  return hasRoom ? setField(record, inputCode, value) : record;
+  const hasCapacity = inputCode in record || Object.keys(record).length < MAX_INPUT_COUNT;
+  return hasCapacity ? setField(record, inputCode, value) : record;
 }
 
 function setZoneField<Key extends keyof ZoneState>(
@@ -71,7 +71,10 @@ function setAllZonesOff(state: ReceiverState): ReceiverState {
 }
 
 function setSoundMode(state: ReceiverState, name: string, context: ReduceContext): ReceiverState {
-  if (name === state.soundMode) return state;
+  if (name === state.soundMode) {
+    // The last known state restores the mode's name, but not this flag.
+    return name === ALL_ZONE_STEREO ? setField(state, 'isAllZoneStereo', true) : state;
+  }
   const retainedGroup = context.hasSoundModeGroupReports
     ? state.soundModeGroup
     : context.commandedGroup;

@@ -72,7 +72,7 @@ export function parseDeviceInfo(xml: string, httpPort: number): DeviceDescriptio
     modelCode: getModelCode(modelName),
     brand: BRANDS.get(readText(xml, 'BrandCode')) ?? findBrand(modelName),
     macAddress: parseMacAddress(readText(xml, 'MacAddress')),
-    // The CD scale is the safer one, so a CD receiver's name outranks the stated category.
+    // The CD scale is the safer one, so a CD receiver's name overrides the stated category.
     category: modelCategory === 'cdReceiver' ? modelCategory : (statedCategory ?? modelCategory),
     zoneCount: parseCount(readText(xml, 'DeviceZones'), ZONE_IDS.length),
     volumeMaxRaw: parseCount(readText(mainZoneXml, 'Volume', 'MaxValue'), DB_SCALE_MAX_RAW),

@@ -89,7 +89,7 @@ describe('once connected', () => {
     expect((await sendCommand('next', 600)).isSuccess).toBe(true);
   });
 
-  test('gives up on a player that stays busy', async () => {
+  test('stops retrying when the player stays busy', async () => {
     device.errorIds['player/play_next'] = Array(20).fill(16);
     expect((await sendCommand('next', 5_000)).isSuccess).toBe(false);
     expect(device.getRequests('player/play_next')).toHaveLength(4);
