@@ -112,6 +112,21 @@ test('leaves out a silent zone of an experimental model', async () => {
   expect(screen.queryByText('Zone 2')).toBeNull();
 });
 
+test.each([
+  { prefix: 'PW', model: MODELS.mCr610, role: 'switch', name: 'Living Room power' },
+  { prefix: 'SI', model: MODELS.mCr610, role: 'button', name: /^Living Room input/ },
+  { prefix: 'MU', model: MODELS.mCr610, role: 'switch', name: 'Mute Living Room' },
+  { prefix: 'Z2MU', model: MODELS.nr1711, role: 'switch', name: 'Mute Zone 2' },
+])('leaves out $name on an experimental model that ignores $prefix', async (row) => {
+  await renderConnectedApp({
+    initialUrl: '/zones',
+    simulator: { model: row.model, initialState: { zones: { zone2: { power: true } } } },
+    faults: { ignoredCommandPrefixes: [row.prefix], isHttpDisabled: true },
+  });
+  expect(screen.getByRole('adjustable', { name: 'Living Room volume' })).toBeOnTheScreen();
+  expect(screen.queryByRole(row.role, { name: row.name })).toBeNull();
+});
+
 test('keeps a zone that is silent in standby', async () => {
   const { simulator } = await renderZones({ main: { power: false } });
   await reconnectWithFaults(simulator, { ignoredCommandPrefixes: ['Z3'] });

@@ -20,6 +20,7 @@ async function openZones(driver: PreviewDriver, zone2Name = 'Patio'): Promise<vo
 
 export const SCENARIOS: Scenario[] = [
   { name: 'zones', simulator: TWO_ZONES_ON, arrangeState: openZones },
+  { name: 'zones-large-text', fontScale: 2, simulator: TWO_ZONES_ON, arrangeState: openZones },
   {
     name: 'zones-small-phone-long-name',
     device: 'smallPhone',

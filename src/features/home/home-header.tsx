@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/icon';
 import { IconButton } from '../../components/icon-button';
-import { PowerButton } from '../../components/power-button';
 import { PressableBase } from '../../components/pressable-base';
 import { Text } from '../../components/text';
 import type { ClientState } from '../../receiver/client-state';
@@ -14,9 +13,9 @@ import type { ColorName } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { getReceiverCaption } from '../receivers/receiver-caption';
-import { useClientState, useDisplayedState, useIsConnected } from '../runtime/use-client-state';
-import { useExecuteAction } from '../runtime/use-execute-action';
+import { useClientState } from '../runtime/use-client-state';
 import { useReceiver } from '../runtime/use-stored';
+import { ZonePowerButton } from '../zones/zone-power-button';
 import { HEADER_HEIGHT } from './home-layout';
 
 const STATUS_DOT_SIZE = 7;
@@ -79,22 +78,8 @@ function ReceiverTitle(): ReactElement {
   );
 }
 
-function MainPowerButton(): ReactElement {
-  const executeAction = useExecuteAction();
-  const isConnected = useIsConnected();
-  const isOn = useDisplayedState((state) => state.zones.main.power === true);
-  return (
-    <PowerButton
-      isOn={isOn}
-      isDisabled={!isConnected}
-      onChange={(newIsOn) => void executeAction({ type: 'setPower', zone: 'main', isOn: newIsOn })}
-    />
-  );
-}
-
 export function HomeHeader(): ReactElement {
   const isDemo = useReceiver((receiver) => receiver.mode === 'demo');
-  const hasPower = useReceiver((receiver) => receiver.capabilities.hasPower);
   return (
     <View style={styles.header}>
       <ReceiverTitle />
@@ -106,7 +91,7 @@ export function HomeHeader(): ReactElement {
           onPress={() => router.navigate('/sheets/demo-panel')}
         />
       )}
-      {hasPower && <MainPowerButton />}
+      <ZonePowerButton zone="main" />
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,10 +8,10 @@ import { IconButton } from '../../components/icon-button';
 import { offsetVolume } from '../../components/volume/drag-math';
 import { spacing } from '../../theme/metrics';
 import { useServices, useSession } from '../runtime/runtime-context';
-import { useDisplayedState, useIsConnected } from '../runtime/use-client-state';
 import { useExecuteAction } from '../runtime/use-execute-action';
-import { useReceiver, useVolumeLimit } from '../runtime/use-stored';
+import { useVolumeLimit } from '../runtime/use-stored';
 import { useIsVolumeAdjustable } from '../runtime/use-zone-volume';
+import { MuteButton } from '../zones/mute-button';
 import type { HomeLayout } from './home-layout';
 import { MainVolumeControl } from './main-volume-control';
 
@@ -45,34 +44,7 @@ function StepButton({ direction, size }: { direction: StepDirection; size: numbe
   );
 }
 
-function MuteButton({ size }: { size: number }): ReactElement {
-  const { haptics } = useServices();
-  const executeAction = useExecuteAction();
-  const isConnected = useIsConnected();
-  const isMuted = useDisplayedState((state) => state.zones.main.mute === true);
-
-  function toggleMute(): void {
-    haptics.playStep();
-    void executeAction({ type: 'setMute', zone: 'main', isMuted: !isMuted });
-  }
-
-  return (
-    <IconButton
-      icon={VolumeX}
-      label="Mute"
-      role="switch"
-      shape="pill"
-      size={size}
-      variant={isMuted && isConnected ? 'danger' : 'filled'}
-      isSelected={isMuted}
-      isDisabled={!isConnected}
-      onPress={toggleMute}
-    />
-  );
-}
-
 export function VolumePanel({ layout }: { layout: HomeLayout }): ReactElement {
-  const hasMute = useReceiver((receiver) => receiver.capabilities.hasMute);
   return (
     <View style={{ gap: layout.rowGap }}>
       <View style={[styles.control, { minHeight: layout.volumeHeight }]}>
@@ -80,7 +52,7 @@ export function VolumePanel({ layout }: { layout: HomeLayout }): ReactElement {
       </View>
       <View style={styles.buttons}>
         <StepButton direction={-1} size={layout.buttonSize} />
-        {hasMute && <MuteButton size={layout.buttonSize} />}
+        <MuteButton zone="main" label="Mute" shape="pill" size={layout.buttonSize} />
         <StepButton direction={1} size={layout.buttonSize} />
       </View>
     </View>

@@ -3,34 +3,27 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/card';
 import { InlineMessage } from '../../components/inline-message';
-import { PowerButton } from '../../components/power-button';
 import { getZoneName } from '../../domain/zone-names';
 import { ZONE_LABELS, type ZoneId } from '../../domain/zones';
 import { spacing } from '../../theme/metrics';
-import { useDisplayedState, useIsConnected } from '../runtime/use-client-state';
-import { useExecuteAction } from '../runtime/use-execute-action';
+import { useDisplayedState } from '../runtime/use-client-state';
 import { useReceiver } from '../runtime/use-stored';
 import { ZoneControls } from './zone-controls';
+import { ZonePowerButton } from './zone-power-button';
 import { ZoneTitle } from './zone-title';
 
 export function ZoneCard({ zone }: { zone: ZoneId }): ReactElement {
-  const executeAction = useExecuteAction();
-  const isConnected = useIsConnected();
   const name = useReceiver((receiver) => getZoneName(receiver, zone));
   const power = useDisplayedState((state) => state.zones[zone].power);
+  const hasPower = useReceiver((receiver) => receiver.capabilities.hasPower);
   const powerText = power ? 'On' : 'Off';
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
         <ZoneTitle zone={zone} name={name} statusText={power === null ? null : powerText} />
-        <PowerButton
-          label={`${name} power`}
-          isOn={power === true}
-          isDisabled={!isConnected}
-          onChange={(isOn) => void executeAction({ type: 'setPower', zone, isOn })}
-        />
+        <ZonePowerButton zone={zone} label={`${name} power`} />
       </View>
-      {power === true && <ZoneControls zone={zone} name={name} />}
+      {(power === true || !hasPower) && <ZoneControls zone={zone} name={name} />}
     </Card>
   );
 }
