@@ -154,6 +154,13 @@ describe('a volume that another controller set above the limit', () => {
     expect(listCommands()).toEqual(expected);
   });
 
+  test('stays muted when it is lowered', async () => {
+    const { simulator } = await renderAboveLimit();
+    await pressControl('button', 'Mute');
+    await pressControl('button', 'Lower', 1_000);
+    expect(simulator.getState().zones.main).toMatchObject({ volumeRaw: 70, mute: true });
+  });
+
   test('has no warning once it is lowered', async () => {
     await renderAboveLimit();
     await pressControl('button', 'Lower');

@@ -2,12 +2,12 @@ import { screen } from 'expo-router/testing-library';
 
 import { addSimulatedReceiver } from '../../dev/sample-data';
 import { MODELS } from '../../src/demo/models';
-import { updateReceiver } from '../../src/storage/receivers';
+import { listReceivers, updateReceiver } from '../../src/storage/receivers';
+import { IN_STANDBY } from '../support/actions';
 import { pressControl } from '../support/controls';
 import { applyOutsideChange, getSpokenVolume, getVolumeControl } from '../support/home-controls';
-import { advanceTime, renderConnectedApp } from '../support/render-app';
-
-const STANDBY = { initialState: { zones: { main: { power: false } } } };
+import { reconnectWithFaults } from '../support/receiver-faults';
+import { advanceTime, renderApp, renderConnectedApp } from '../support/render-app';
 
 function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
@@ -80,35 +80,57 @@ test('offers the demo’s controls only for the demo receiver', async () => {
   expect(screen).toHavePathname('/sheets/demo-panel');
 });
 
+test('shows the Menu shortcut of a new receiver before its probe completes', async () => {
+  const { store } = await renderApp();
+  await pressControl('button', 'Try demo receiver', 1_000);
+  expect(listReceivers(store)[0].capabilities.hasMenu).toBe(false);
+  expect(queryButton('Menu')).toBeOnTheScreen();
+});
+
+test('has no Menu shortcut for a listed model that does not answer for its menu', async () => {
+  await renderConnectedApp({ faults: { ignoredCommandPrefixes: ['MN'] } });
+  expect(queryButton('Menu')).toBeNull();
+});
+
+test('names a playing zone in the notice about another app', async () => {
+  const { simulator } = await renderConnectedApp({
+    simulator: { initialState: { zones: { zone2: { power: true } } } },
+  });
+  await reconnectWithFaults(simulator, { isControlPortRefused: true });
+  expect(
+    queryButton('Another app is controlling the receiver. Zone 2 is playing'),
+  ).toBeOnTheScreen();
+});
+
 describe('in standby', () => {
   test('offers the scenes instead of the volume', async () => {
-    await renderConnectedApp({ simulator: STANDBY, scenes: [{ name: 'Movie night' }] });
+    await renderConnectedApp({ simulator: IN_STANDBY, scenes: [{ name: 'Movie night' }] });
     expect(queryButton(/^Movie night/)).toBeEnabled();
     expect(screen.queryByRole('adjustable')).toBeNull();
   });
 
   test('names another zone that is still playing', async () => {
-    const { simulator } = await renderConnectedApp({ simulator: STANDBY });
+    const { simulator } = await renderConnectedApp({ simulator: IN_STANDBY });
     await applyOutsideChange(() => simulator.pressRemoteCommand('Z2ON'), 2_000);
     await pressControl('button', 'Zone 2 is playing');
     expect(screen).toHavePathname('/zones');
   });
 
   test('the large button turns the main zone on', async () => {
-    const { listCommands } = await renderConnectedApp({ simulator: STANDBY });
+    const { listCommands } = await renderConnectedApp({ simulator: IN_STANDBY });
     await pressControl('button', 'Turn on');
     expect(listCommands()).toEqual(['ZMON']);
   });
 
   test('the volume is disabled while the receiver turns on', async () => {
-    await renderConnectedApp({ simulator: STANDBY });
+    await renderConnectedApp({ simulator: IN_STANDBY });
     await pressControl('button', 'Turn on');
     expect(screen.getByText('Turning on…')).toBeOnTheScreen();
     expect(getVolumeControl()).toBeDisabled();
   });
 
   test('the volume is enabled once the receiver is on', async () => {
-    await renderConnectedApp({ simulator: STANDBY });
+    await renderConnectedApp({ simulator: IN_STANDBY });
     await pressControl('button', 'Turn on');
     await advanceTime(2_000);
     expect(getVolumeControl()).toBeEnabled();

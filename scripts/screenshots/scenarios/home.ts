@@ -21,10 +21,11 @@ const MANY_SCENES = Array.from({ length: 40 }, (_, index) => ({
 }));
 
 function createScenario(name: string, state: HomeState = {}): Scenario {
-  const { device, simulator, scenes, preferences = {}, remoteCommands = [] } = state;
+  const { device, fontScale, simulator, scenes, preferences = {}, remoteCommands = [] } = state;
   return {
     name,
     device,
+    fontScale,
     simulator,
     arrangeState: async (driver) => {
       await driver.openHome(scenes);
@@ -67,6 +68,7 @@ export const SCENARIOS: Scenario[] = [
   createScenario('home-above-limit', ABOVE_LIMIT),
   createScenario('home-other-zones', { remoteCommands: ['Z2ON'], expectedText: /is playing/ }),
   createScenario('home-standby', { simulator: STANDBY }),
+  createScenario('home-standby-no-scenes', { simulator: STANDBY, scenes: [] }),
   createScenario('home-standby-unreachable', { simulator: STANDBY, ...UNREACHABLE }),
   createScenario('home-turning-on', {
     simulator: { ...STANDBY, powerOnDelayMs: 5_000 },
@@ -124,6 +126,7 @@ export const SCENARIOS: Scenario[] = [
     scenes: MANY_SCENES,
     remoteCommands: ['SIMPLAY', 'MSMCH STEREO', 'Z2ON', 'Z3ON'],
   }),
+  createScenario('home-large-text', { fontScale: 2, remoteCommands: ['Z2ON'] }),
   createScenario('home-small-phone', { device: 'smallPhone' }),
   createScenario('home-small-phone-fader', {
     device: 'smallPhone',
@@ -132,7 +135,5 @@ export const SCENARIOS: Scenario[] = [
   }),
   createScenario('home-small-phone-standby', { device: 'smallPhone', simulator: STANDBY }),
   createScenario('home-landscape', { device: 'landscapePhone' }),
-  createScenario('home-landscape-standby', { device: 'landscapePhone', simulator: STANDBY }),
   createScenario('home-tablet', { device: 'tablet' }),
-  createScenario('home-tablet-standby', { device: 'tablet', simulator: STANDBY }),
 ];

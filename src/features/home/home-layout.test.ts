@@ -3,7 +3,8 @@ import { getHomeLayout } from './home-layout';
 test.each([
   { width: 390, height: 713, expected: 'portrait' },
   { width: 750, height: 311, expected: 'landscape' },
-  { width: 1024, height: 1272, expected: 'tablet' },
+  { width: 1180, height: 726, expected: 'tablet' },
+  { width: 1024, height: 1272, expected: 'tallTablet' },
 ])('arranges $width x $height as $expected', ({ width, height, expected }) => {
   expect(getHomeLayout({ width, height, hasMiniPlayer: true }).arrangement).toBe(expected);
 });

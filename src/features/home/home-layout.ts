@@ -7,8 +7,8 @@ export const MAX_TWO_COLUMN_WIDTH = 960;
 const MIN_TWO_COLUMN_WIDTH = 640;
 /** With the gap below it. */
 const MINI_PLAYER_HEIGHT = 68;
-/** The height of a tablet's header and columns, which are centered in the window. */
-const TABLET_CONTENT_HEIGHT = 640;
+/** The height of a tablet's content, which is centered in the window. */
+const TABLET_CONTENT_HEIGHTS = { columns: 640, stacked: 1000 };
 /** Below this height, the gaps and the buttons shrink. */
 const MIN_REGULAR_HEIGHT = 640;
 
@@ -27,7 +27,7 @@ interface HomeLayoutInputs {
 }
 
 export interface HomeLayout {
-  arrangement: 'portrait' | 'landscape' | 'tablet';
+  arrangement: 'portrait' | 'landscape' | 'tablet' | 'tallTablet';
   isCompact: boolean;
   /** Whether the rows need scrolling even with the smallest dial. */
   isOverflowing: boolean;
@@ -56,6 +56,17 @@ export function getHomeLayout({ width, height, hasMiniPlayer }: HomeLayoutInputs
   const metrics = height < MIN_REGULAR_HEIGHT ? COMPACT_METRICS : REGULAR_METRICS;
   const { isCompact, rowGap, buttonSize } = metrics;
 
+  if (width >= MIN_TWO_COLUMN_WIDTH && height >= TABLET_CONTENT_HEIGHTS.stacked) {
+    return {
+      ...metrics,
+      arrangement: 'tallTablet',
+      isOverflowing: false,
+      topOffset: (height - TABLET_CONTENT_HEIGHTS.stacked) / 2,
+      dialSize: MAX_TABLET_DIAL_SIZE,
+      volumeHeight: MAX_TABLET_DIAL_SIZE * DIAL_HEIGHT_RATIO,
+    };
+  }
+
   if (width >= MIN_TWO_COLUMN_WIDTH) {
     const columnWidth = (Math.min(width, MAX_TWO_COLUMN_WIDTH) - COLUMN_GAP) / 2 - spacing.xl;
     const freeHeight = height - sumRowHeights([buttonSize, sizes.minTarget], rowGap);
@@ -64,7 +75,7 @@ export function getHomeLayout({ width, height, hasMiniPlayer }: HomeLayoutInputs
       ...metrics,
       arrangement: isCompact ? 'landscape' : 'tablet',
       isOverflowing: freeHeight < MIN_DIAL_SIZE * DIAL_HEIGHT_RATIO,
-      topOffset: Math.max(0, (height - TABLET_CONTENT_HEIGHT) / 2),
+      topOffset: Math.max(0, (height - TABLET_CONTENT_HEIGHTS.columns) / 2),
       dialSize,
       volumeHeight: dialSize * DIAL_HEIGHT_RATIO,
     };

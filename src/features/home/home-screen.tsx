@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/screen';
 import { sizes, spacing } from '../../theme/metrics';
 import { MiniPlayer } from '../now-playing/mini-player';
+import { useSession } from '../runtime/runtime-context';
 import { useDisplayedState } from '../runtime/use-client-state';
 import { useReceiver } from '../runtime/use-stored';
 import { SceneChips } from '../scenes/scene-chips';
@@ -50,11 +51,9 @@ function PortraitHome({ layout, isInStandby }: ArrangementProps): ReactElement {
             </LimitWarningRow>
             <ShortcutRow layout={layout} />
           </View>
-          <View style={layout.isOverflowing && styles.reversedFooter}>
-            <NoticeRow />
-            <View style={styles.miniPlayer}>
-              <MiniPlayer />
-            </View>
+          <NoticeRow isCollapsible={layout.isOverflowing} />
+          <View style={styles.miniPlayer}>
+            <MiniPlayer />
           </View>
         </>
       )}
@@ -64,8 +63,8 @@ function PortraitHome({ layout, isInStandby }: ArrangementProps): ReactElement {
 
 function VolumeColumn({ layout, isInStandby }: ArrangementProps): ReactElement {
   return (
-    <View style={[styles.column, { gap: layout.rowGap }]}>
-      {!isInStandby && layout.arrangement === 'tablet' && <SourceRow />}
+    <View style={{ gap: layout.rowGap }}>
+      {!isInStandby && layout.arrangement !== 'landscape' && <SourceRow />}
       {isInStandby ? <StandbyPanel layout={layout} /> : <VolumePanel layout={layout} />}
       <LimitWarningRow>
         <NoticeRow />
@@ -79,7 +78,9 @@ function LandscapeHome({ layout, isInStandby }: ArrangementProps): ReactElement 
   return (
     <Screen maxWidth={MAX_TWO_COLUMN_WIDTH} contentStyle={styles.content}>
       <View style={styles.columns}>
-        <VolumeColumn layout={layout} isInStandby={isInStandby} />
+        <View style={[styles.column, isInStandby && styles.landscapeStandby]}>
+          <VolumeColumn layout={layout} isInStandby={isInStandby} />
+        </View>
         <View style={[styles.column, styles.landscapeColumn]}>
           <HomeHeader />
           {isInStandby ? (
@@ -106,7 +107,9 @@ function TabletHome({ layout, isInStandby }: ArrangementProps): ReactElement {
     >
       <HomeHeader />
       <View style={styles.columns}>
-        <VolumeColumn layout={layout} isInStandby={isInStandby} />
+        <View style={styles.column}>
+          <VolumeColumn layout={layout} isInStandby={isInStandby} />
+        </View>
         <View style={[styles.column, styles.tabletColumn]}>
           <SceneGrid />
           {!isInStandby && <ShortcutRow layout={layout} />}
@@ -117,7 +120,23 @@ function TabletHome({ layout, isInStandby }: ArrangementProps): ReactElement {
   );
 }
 
-const ARRANGEMENTS = { portrait: PortraitHome, landscape: LandscapeHome, tablet: TabletHome };
+function TallTabletHome({ layout, isInStandby }: ArrangementProps): ReactElement {
+  return (
+    <Screen footer={<MiniPlayer />} contentStyle={{ paddingTop: layout.topOffset }}>
+      <HomeHeader />
+      <VolumeColumn layout={layout} isInStandby={isInStandby} />
+      {!isInStandby && <ShortcutRow layout={layout} />}
+      <SceneGrid />
+    </Screen>
+  );
+}
+
+const ARRANGEMENTS = {
+  portrait: PortraitHome,
+  landscape: LandscapeHome,
+  tablet: TabletHome,
+  tallTablet: TallTabletHome,
+};
 
 export function HomeScreen(): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -128,18 +147,19 @@ export function HomeScreen(): ReactElement {
     height: height - Math.max(insets.top, spacing.sm) - insets.bottom - sizes.tabBar,
     hasMiniPlayer: useReceiver((receiver) => receiver.capabilities.hasHeos),
   });
+  const receiverId = useSession().record.id;
   const Arrangement = ARRANGEMENTS[layout.arrangement];
-  return <Arrangement layout={layout} isInStandby={isInStandby} />;
+  // The key discards the previous receiver's scroll offsets, warning and drag.
+  return <Arrangement key={receiverId} layout={layout} isInStandby={isInStandby} />;
 }
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingBottom: 0 },
   standby: { paddingBottom: spacing.xl },
-  // The row of notices is usually empty, so it is the one that scrolls out of view.
-  reversedFooter: { flexDirection: 'column-reverse', paddingTop: spacing.xxs },
   miniPlayer: { marginHorizontal: -spacing.sm, paddingBottom: spacing.sm },
   columns: { flexDirection: 'row', gap: COLUMN_GAP },
   column: { flex: 1 },
+  landscapeStandby: { paddingTop: spacing.xxxl },
   landscapeColumn: { gap: spacing.gap, paddingBottom: spacing.sm },
   tabletContent: { gap: spacing.xxxl },
   tabletColumn: { gap: spacing.lg },

@@ -7,6 +7,7 @@ import { Icon } from '../../components/icon';
 import { PressableBase } from '../../components/pressable-base';
 import { Text } from '../../components/text';
 import { useAnnouncement } from '../../components/use-announcement';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { useDisplayedState } from '../runtime/use-client-state';
@@ -51,29 +52,30 @@ function LimitWarning(): ReactElement {
   const { limitRaw } = useVolumeLimit('main');
   const hasMute = useReceiver((receiver) => receiver.capabilities.hasMute);
   const isMuted = useDisplayedState((state) => state.zones.main.mute === true);
+  const hasIcon = !useIsNarrowWindow();
   useAnnouncement('The volume is above your limit');
+
+  const muteZone = (): void => void executeAction({ type: 'setMute', zone: 'main', isMuted: true });
+
+  /** A volume command cancels mute, and a mute discards a queued volume, so the order matters. */
+  async function lowerToLimit(): Promise<void> {
+    await executeAction({ type: 'setVolume', zone: 'main', volumeRaw: limitRaw });
+    if (isMuted) muteZone();
+  }
 
   return (
     <View style={[styles.warning, { backgroundColor: colors.dangerSurface }]}>
-      <Icon icon={TriangleAlert} size={18} color="danger" />
+      {hasIcon && <Icon icon={TriangleAlert} size={18} color="danger" />}
       <Text
         role="alert"
         variant="smallLabel"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.message}
+        style={[styles.message, hasIcon && styles.messageAfterIcon]}
       >
         Above your limit
       </Text>
-      {hasMute && !isMuted && (
-        <WarningButton
-          label="Mute"
-          onPress={() => void executeAction({ type: 'setMute', zone: 'main', isMuted: true })}
-        />
-      )}
-      <WarningButton
-        label="Lower"
-        onPress={() => void executeAction({ type: 'setVolume', zone: 'main', volumeRaw: limitRaw })}
-      />
+      {hasMute && !isMuted && <WarningButton label="Mute" onPress={muteZone} />}
+      <WarningButton label="Lower" onPress={() => void lowerToLimit()} />
     </View>
   );
 }
@@ -99,6 +101,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     borderRadius: radii.card + spacing.xxs,
   },
-  message: { flex: 1, marginLeft: spacing.sm },
+  message: { flex: 1 },
+  messageAfterIcon: { marginLeft: spacing.sm },
   button: { justifyContent: 'center', paddingHorizontal: spacing.gap },
 });

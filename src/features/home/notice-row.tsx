@@ -18,31 +18,56 @@ import { useIsConnected } from '../runtime/use-client-state';
 import { usePlayingZoneNames } from '../zones/use-playing-zone-names';
 
 const HTTP_NOTICE_TEXT = 'Another app is controlling the receiver.';
+/** Two lines fit the row's height. */
+const MAX_FONT_SCALE = 1.25;
 
-function Notice({ icon, label, onPress }: LabeledAction & { icon: LucideIcon }): ReactElement {
+interface NoticeProps extends LabeledAction {
+  icon: LucideIcon;
+  /** A second line. */
+  detail?: string;
+}
+
+function Notice({ icon, label, detail, onPress }: NoticeProps): ReactElement {
+  const textProps = {
+    variant: 'caption',
+    numberOfLines: detail === undefined ? 2 : 1,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
   return (
-    <PressableBase label={label} onPress={onPress} style={styles.notice}>
+    <PressableBase
+      label={detail === undefined ? label : `${label} ${detail}`}
+      onPress={onPress}
+      style={styles.notice}
+    >
       <Icon icon={icon} size={16} color="accentText" />
-      <Text variant="caption" color="accentText" numberOfLines={2} style={styles.text}>
-        {label}
-      </Text>
+      <View style={styles.texts}>
+        <Text {...textProps} color="accentText">
+          {label}
+        </Text>
+        {detail !== undefined && (
+          <Text {...textProps} color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
       <Icon icon={ChevronRight} size={14} color="accentText" />
     </PressableBase>
   );
 }
 
-function HttpControlNotice(): ReactElement {
-  const [isExplained, setIsExplained] = useState(false);
-  const closeDialog = (): void => setIsExplained(false);
+function HttpControlNotice({ detail }: Pick<NoticeProps, 'detail'>): ReactElement {
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const closeDialog = (): void => setIsDialogVisible(false);
   useAnnouncement(`${HTTP_NOTICE_TEXT} Basic controls still work.`);
   return (
     <>
       <Notice
         icon={MonitorSmartphone}
         label={HTTP_NOTICE_TEXT}
-        onPress={() => setIsExplained(true)}
+        detail={detail}
+        onPress={() => setIsDialogVisible(true)}
       />
-      {isExplained && (
+      {isDialogVisible && (
         <Dialog
           title="Basic controls only"
           message="The receiver gives full control to one app at a time, and something else has it now, such as a home automation system or an earlier connection."
@@ -59,21 +84,23 @@ function HttpControlNotice(): ReactElement {
   );
 }
 
-function PlayingZonesNotice(): ReactElement | null {
+function usePlayingZonesText(): string | undefined {
+  const isConnected = useIsConnected();
   const zoneNames = usePlayingZoneNames();
-  if (zoneNames.length === 0) return null;
-  const label = `${zoneNames.join(' and ')} ${zoneNames.length === 1 ? 'is' : 'are'} playing`;
-  return <Notice icon={Speaker} label={label} onPress={() => router.navigate('/zones')} />;
+  if (!isConnected || zoneNames.length === 0) return undefined;
+  return `${zoneNames.join(' and ')} ${zoneNames.length === 1 ? 'is' : 'are'} playing`;
 }
 
-/** Keeps its height while it is empty. */
-export function NoticeRow(): ReactElement {
-  const isConnected = useIsConnected();
+/** Has room for one notice. Unless `isCollapsible`, it keeps its height while it is empty. */
+export function NoticeRow({ isCollapsible = false }: { isCollapsible?: boolean }): ReactElement {
   const isHttpControl = useIsHttpControl();
+  const playingZonesText = usePlayingZonesText();
   return (
-    <View style={styles.row}>
-      {isHttpControl && <HttpControlNotice />}
-      {isConnected && <PlayingZonesNotice />}
+    <View style={[styles.row, !isCollapsible && styles.reservedRow]}>
+      {isHttpControl && <HttpControlNotice detail={playingZonesText} />}
+      {!isHttpControl && playingZonesText !== undefined && (
+        <Notice icon={Speaker} label={playingZonesText} onPress={() => router.navigate('/zones')} />
+      )}
     </View>
   );
 }
@@ -82,14 +109,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     justifyContent: 'center',
-    gap: spacing.md,
-    minHeight: sizes.minTarget,
   },
+  reservedRow: { minHeight: sizes.minTarget },
   notice: {
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs + spacing.xxs,
   },
-  text: { flexShrink: 1 },
+  texts: { flexShrink: 1 },
 });

@@ -17,7 +17,7 @@ import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { useIsHttpControl } from '../connection/use-is-http-control';
 import { useServices } from '../runtime/runtime-context';
-import { useIsConnected } from '../runtime/use-client-state';
+import { useClientState, useIsConnected } from '../runtime/use-client-state';
 import { useExecuteAction } from '../runtime/use-execute-action';
 import { useIsNightModeActive, useReceiver } from '../runtime/use-stored';
 import { useSleepCountdownText } from '../sleep/use-sleep-countdown';
@@ -130,8 +130,23 @@ function hasSoundSettings(capabilities: Capabilities): boolean {
   return hasAudyssey || hasDirac || hasChannelTrims || settingIds.length > 0;
 }
 
+/**
+ * No profile lists the menu, which only a probe of port 23 finds. It is assumed for a listed AV
+ * receiver until that probe completes, so that the row does not shift on the first connection.
+ */
+function useHasMenuShortcut(): boolean {
+  const isProbed = useClientState(
+    ({ connection, probeStage }) => connection.transport === 'tcp' && probeStage === 'complete',
+  );
+  return useReceiver(
+    ({ capabilities, mode }) =>
+      capabilities.hasMenu || (!isProbed && mode !== 'experimental' && capabilities.hasDbScale),
+  );
+}
+
 export function ShortcutRow({ layout }: { layout: HomeLayout }): ReactElement {
   const capabilities = useReceiver((receiver) => receiver.capabilities);
+  const hasMenuShortcut = useHasMenuShortcut();
   return (
     <View style={[styles.row, { minHeight: layout.buttonSize }]}>
       {hasSoundSettings(capabilities) && (
@@ -144,9 +159,7 @@ export function ShortcutRow({ layout }: { layout: HomeLayout }): ReactElement {
       )}
       {capabilities.sleepMaxMinutes > 0 && <SleepShortcut />}
       <NightModeShortcut />
-      {capabilities.hasMenu && (
-        <RouteShortcut icon={Move} caption="Menu" href="/sheets/menu-remote" />
-      )}
+      {hasMenuShortcut && <RouteShortcut icon={Move} caption="Menu" href="/sheets/menu-remote" />}
     </View>
   );
 }
