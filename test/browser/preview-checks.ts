@@ -4,6 +4,9 @@ import { describe, test } from 'node:test';
 import type { Browser } from 'playwright-core';
 
 import { PreviewDriver } from '../../scripts/browser/preview-driver';
+import { sizes } from '../../src/theme/metrics';
+
+const DRAG_ANIMATION_MS = 500;
 
 function getReceiverVolume({ page }: PreviewDriver) {
   return page.evaluate(() => preview.standIns.livingRoom.getState().zones.main.volumeRaw);
@@ -27,6 +30,21 @@ async function dragDial({ page }: PreviewDriver, degrees: number) {
   await page.waitForFunction(
     () => preview.runtime.activeSession.getState()!.client.getState().pendingKeys.length === 0,
   );
+}
+
+/** Drags the handle, which is to the right of the row's button, onto the row of `targetName`. */
+async function dragScene({ page }: PreviewDriver, sceneName: string, targetName: string) {
+  const getRowBox = async (name: string) =>
+    (await page.getByRole('button', { name: new RegExp(`^${name}, `) }).boundingBox())!;
+  const row = await getRowBox(sceneName);
+  const targetRow = await getRowBox(targetName);
+  const handleX = row.x + row.width + sizes.minTarget / 2;
+  await page.mouse.move(handleX, row.y + row.height / 2);
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_ANIMATION_MS);
+  await page.mouse.move(handleX, targetRow.y + targetRow.height / 2, { steps: 20 });
+  await page.waitForTimeout(DRAG_ANIMATION_MS);
+  await page.mouse.up();
 }
 
 async function setPanelSwitch(driver: PreviewDriver, name: string) {
@@ -74,6 +92,20 @@ export function definePreviewChecks(browser: Browser, url: string) {
       await driver.openHome();
       await dragDial(driver, 330);
       assert.equal(await getReceiverVolume(driver), 70);
+    });
+
+    defineCheck('reorders a scene that is dragged by its handle', async (driver) => {
+      await driver.openHome();
+      await driver.openRoute('/scenes');
+      await driver.pressButton(/^Edit$/);
+      await driver.page.waitForTimeout(DRAG_ANIMATION_MS);
+      await dragScene(driver, 'Movie night', 'Vinyl');
+      await driver.pressButton('Done');
+      const menuButtons = await driver.page.getByRole('button', { name: /^Options for/ }).all();
+      assert.deepEqual(
+        await Promise.all(menuButtons.map((button) => button.getAttribute('aria-label'))),
+        ['Gaming', 'Vinyl', 'Movie night', 'Patio party'].map((name) => `Options for ${name}`),
+      );
     });
 
     defineCheck('simulates a phone without Wi-Fi', async (driver) => {

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { SAMPLE_SCENES } from '../../dev/sample-data';
+import { addSampleScene, addSimulatedReceiver, SAMPLE_SCENES } from '../../dev/sample-data';
 import { listScenes } from '../../src/storage/scenes';
 import { IN_STANDBY } from '../support/actions';
 import { pressButton } from '../support/controls';
+import { applyOutsideChange } from '../support/home-controls';
 import { advanceTime, renderConnectedApp } from '../support/render-app';
 import {
   chooseSceneOption,
@@ -19,6 +20,24 @@ const MANY_SCENES = Array.from({ length: 400 }, (_, index) => ({ name: `Scene ${
 function renderScenes(options: Parameters<typeof renderConnectedApp>[0] = {}) {
   return renderConnectedApp({ initialUrl: '/scenes', scenes: SAMPLE_SCENES, ...options });
 }
+
+async function enterEditMode() {
+  // Reanimated warns about the scroll view's ref, which has no native tag in Jest.
+  const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await pressButton('Edit');
+  warnSpy.mockRestore();
+}
+
+test('leaves Edit mode when the receiver changes', async () => {
+  const { runtime, standIns, store } = await renderScenes();
+  await enterEditMode();
+  await applyOutsideChange(() => {
+    const studyId = addSimulatedReceiver(store, standIns.study);
+    addSampleScene(store, studyId);
+    runtime.selectReceiver(studyId);
+  });
+  expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+});
 
 describe('running', () => {
   test('sets power, input, sound mode and volume from standby', async () => {
@@ -91,10 +110,7 @@ describe('organizing', () => {
 
   test('a press in Edit mode opens the editor and runs nothing', async () => {
     const { listCommands } = await renderScenes();
-    // Reanimated warns about the scroll view's ref, which has no native tag in Jest.
-    const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
-    await pressButton('Edit');
-    warnSpy.mockRestore();
+    await enterEditMode();
     await pressButton(/^Vinyl, /);
     expect(screen.getByLabelText('Scene name')).toHaveDisplayValue('Vinyl');
     expect(listCommands()).toEqual([]);

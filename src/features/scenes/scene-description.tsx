@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/icon';
 import { Text } from '../../components/text';
 import { spacing } from '../../theme/metrics';
+import { insertNoBreakSpaces } from './line-breaks';
 
 interface SceneDescriptionProps {
   name: string;
@@ -33,13 +34,13 @@ export function SceneDescription({
         )}
       </View>
       <Text variant="caption" color="textSecondary">
-        {details}
+        {insertNoBreakSpaces(details)}
       </Text>
       {warnings.map((warning) => (
         <View key={warning} style={styles.warning}>
           <Icon icon={TriangleAlert} size={15} color="danger" />
           <Text variant="caption" color="danger" style={styles.shrinking}>
-            {warning}
+            {insertNoBreakSpaces(warning)}
           </Text>
         </View>
       ))}
@@ -49,7 +50,12 @@ export function SceneDescription({
 
 const styles = StyleSheet.create({
   description: { flex: 1, gap: spacing.xxs },
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   warning: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xxs },
   shrinking: { flexShrink: 1 },
 });

@@ -16,6 +16,7 @@ import type { SceneLimits } from '../../domain/scene-matching';
 import { formatSceneSummary } from '../../domain/scene-summary';
 import { spacing } from '../../theme/metrics';
 import { useInputs, useVolumeUnit } from '../runtime/use-stored';
+import { insertNoBreakSpaces } from './line-breaks';
 import { SceneProgress } from './scene-progress';
 import { useSceneControl, useSceneLimits, useScenes } from './use-scenes';
 
@@ -53,7 +54,7 @@ function SceneCard({ scene, summary, limits }: SceneCardProps): ReactElement {
         {scene.name}
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {summary}
+        {insertNoBreakSpaces(summary)}
       </Text>
       <SceneProgress progress={progress} />
     </PressableCard>

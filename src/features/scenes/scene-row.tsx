@@ -7,6 +7,7 @@ import { Card } from '../../components/card';
 import { IconButton } from '../../components/icon-button';
 import { PressableBase } from '../../components/pressable-base';
 import { SceneIconBadge } from '../../components/scene-icon-badge';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import type { Scene } from '../../domain/scene';
 import type { SceneLimits } from '../../domain/scene-matching';
 import { formatSceneDetails } from '../../domain/scene-summary';
@@ -20,6 +21,8 @@ import { SceneDescription } from './scene-description';
 import { SceneProgress } from './scene-progress';
 import { useOpenSceneEditor, useSceneCommands } from './use-scene-commands';
 import { useSceneControl } from './use-scenes';
+
+const BADGE_SIZES = { regular: 54, narrow: 38 };
 
 interface SceneRowProps {
   scene: Scene;
@@ -41,6 +44,7 @@ export function SceneRow({
   const commands = useSceneCommands(scene, isLast);
   const openEditor = useOpenSceneEditor();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const badgeSize = BADGE_SIZES[useIsNarrowWindow() ? 'narrow' : 'regular'];
   const isEditing = dragHandle !== undefined;
   const isRunning = progress !== null;
   const { inputs, unit } = environment;
@@ -63,7 +67,7 @@ export function SceneRow({
         onLongPress={() => setIsMenuVisible(true)}
         style={styles.main}
       >
-        <SceneIconBadge sceneIcon={scene.icon} isBusy={isRunning} />
+        <SceneIconBadge sceneIcon={scene.icon} size={badgeSize} isBusy={isRunning} />
         <SceneDescription name={scene.name} status={status} details={details} warnings={warnings} />
       </PressableBase>
       {dragHandle ?? (

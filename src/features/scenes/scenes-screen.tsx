@@ -6,13 +6,14 @@ import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { LargeHeader } from '../../components/screen-header';
 import { ConnectionBanner } from '../connection/connection-banner';
+import { useSession } from '../runtime/runtime-context';
 import { SceneList } from './scene-list';
 import { SortableSceneList } from './sortable-scene-list';
 import { StarterScenes } from './starter-scenes';
 import { useOpenSceneEditor } from './use-scene-commands';
 import { useScenes } from './use-scenes';
 
-export function ScenesScreen(): ReactElement {
+function ReceiverScenes(): ReactElement {
   const scenes = useScenes();
   const openEditor = useOpenSceneEditor();
   const [isEditing, setIsEditing] = useState(false);
@@ -45,4 +46,9 @@ export function ScenesScreen(): ReactElement {
       {hasScenes ? <List scenes={scenes} /> : <StarterScenes />}
     </Screen>
   );
+}
+
+/** The key ends Edit mode and resets the scroll offset when the receiver changes. */
+export function ScenesScreen(): ReactElement {
+  return <ReceiverScenes key={useSession().record.id} />;
 }

@@ -13,6 +13,7 @@ import { runTransaction } from '../../storage/app-store';
 import { addScene } from '../../storage/scenes';
 import { useSession } from '../runtime/runtime-context';
 import { useInputs, useReceiver, useVolumeUnit } from '../runtime/use-stored';
+import { insertNoBreakSpaces } from './line-breaks';
 import { SavePlayingButton } from './save-playing-button';
 import { sceneListStyles } from './scene-list';
 import { useOpenSceneEditor } from './use-scene-commands';
@@ -49,7 +50,7 @@ export function StarterScenes(): ReactElement {
                 key={scene.inputCode}
                 title={scene.name}
                 isTitleStrong
-                subtitle={formatSceneDetails(scene, inputs, unit, null)}
+                subtitle={insertNoBreakSpaces(formatSceneDetails(scene, inputs, unit, null))}
                 leading={<SceneIconBadge sceneIcon={scene.icon} size={38} />}
               />
             ))}

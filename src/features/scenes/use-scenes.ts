@@ -4,7 +4,7 @@ import type { SceneEnvironment } from '../../domain/scene-warnings';
 import { getCeilings } from '../../domain/volume-limits';
 import { listScenes } from '../../storage/scenes';
 import { listSoundFavorites } from '../../storage/sound-favorites';
-import { useSession } from '../runtime/runtime-context';
+import { useServices, useSession } from '../runtime/runtime-context';
 import { useClientState, useIsConnected } from '../runtime/use-client-state';
 import { useExecuteAction } from '../runtime/use-execute-action';
 import { useSelectedState } from '../runtime/use-observable';
@@ -49,6 +49,7 @@ interface SceneControl {
 
 /** Call it in the component of one scene, so that a state change re-renders no other scene. */
 export function useSceneControl(scene: Scene, limits: SceneLimits): SceneControl {
+  const { haptics } = useServices();
   const executeAction = useExecuteAction();
   const isConnected = useIsConnected();
   const isMatching = useClientState(({ displayed }) => isSceneActive(scene, displayed, limits));
@@ -62,6 +63,9 @@ export function useSceneControl(scene: Scene, limits: SceneLimits): SceneControl
     isActive: isConnected && isMatching && progress === null,
     isDisabled: !isConnected,
     progress,
-    runScene: () => void executeAction({ type: 'runScene', sceneId: scene.id }),
+    runScene: () => {
+      haptics.playStep();
+      void executeAction({ type: 'runScene', sceneId: scene.id });
+    },
   };
 }

@@ -5,8 +5,9 @@ import { Icon } from '../../../components/icon';
 import { PressableBase } from '../../../components/pressable-base';
 import { getSceneIconAppearance } from '../../../components/scene-icons';
 import { useSelectableStyle } from '../../../components/surface';
+import { useIsNarrowWindow } from '../../../components/use-is-narrow-window';
 import { SCENE_ICONS, type SceneIcon } from '../../../domain/scene';
-import { radii, sizes, spacing } from '../../../theme/metrics';
+import { radii, spacing } from '../../../theme/metrics';
 
 interface IconOptionProps {
   sceneIcon: SceneIcon;
@@ -16,9 +17,10 @@ interface IconOptionProps {
 
 function IconOption({ sceneIcon, isSelected, onPress }: IconOptionProps): ReactElement {
   const { icon, color, spokenName } = getSceneIconAppearance(sceneIcon);
+  const isNarrowWindow = useIsNarrowWindow();
   const selectableStyle = useSelectableStyle(isSelected);
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isNarrowWindow && styles.narrowCell]}>
       <PressableBase
         role="radio"
         label={`${spokenName} icon`}
@@ -60,7 +62,8 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xs,
     marginVertical: spacing.xxs,
   },
-  // Seven columns, or fewer where a column would be narrower than a touch target.
-  cell: { width: '14.28%', minWidth: sizes.minTarget + spacing.xs, alignItems: 'center' },
+  // Seven columns, or five where a seventh of the width is less than a touch target.
+  cell: { width: '14.28%', alignItems: 'center' },
+  narrowCell: { width: '20%' },
   option: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
 });
