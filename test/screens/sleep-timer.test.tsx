@@ -35,14 +35,14 @@ test('shows the time at which the receiver turns off', async () => {
 test('starts a custom duration', async () => {
   const { listCommands } = await renderSheet();
   adjustControl('Custom time', -1);
-  await pressControl('button', 'Start 44 minutes');
+  await pressControl('button', 'Start 44 min');
   expect(listCommands()).toEqual(['SLP044']);
 });
 
 test('limits the custom duration to the range of the unit', async () => {
   await renderSheet({ model: MODELS.mCr610 });
   adjustControl('Custom time', 50);
-  expect(screen.getByRole('button', { name: 'Start 90 minutes' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Start 90 min' })).toBeOnTheScreen();
 });
 
 test('cancels a running timer', async () => {

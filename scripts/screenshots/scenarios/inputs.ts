@@ -4,9 +4,9 @@ import type { Scenario } from '../scenario';
 
 const HIDDEN_INPUTS = MODELS.avrX2000.inputs.map((input) => ({ ...input, isHidden: true }));
 
-async function openInputs(driver: PreviewDriver, zone = 'main'): Promise<void> {
+async function openInputs(driver: PreviewDriver): Promise<void> {
   await driver.openHome();
-  await driver.openRoute(`/sheets/inputs?zone=${zone}`);
+  await driver.pressButton(/^Input /);
 }
 
 export const SCENARIOS: Scenario[] = [
@@ -14,7 +14,12 @@ export const SCENARIOS: Scenario[] = [
   {
     name: 'inputs-zone-2',
     device: 'smallPhone',
-    arrangeState: (driver) => openInputs(driver, 'zone2'),
+    simulator: { initialState: { zones: { zone2: { power: true } } } },
+    arrangeState: async (driver) => {
+      await driver.openHome();
+      await driver.openRoute('/zones');
+      await driver.pressButton(/^Zone 2 input/);
+    },
   },
   {
     name: 'inputs-empty',

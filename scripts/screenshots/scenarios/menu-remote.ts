@@ -3,12 +3,11 @@ import type { Scenario } from '../scenario';
 
 async function openSheet(driver: PreviewDriver): Promise<void> {
   await driver.openHome();
-  await driver.openRoute('/sheets/menu-remote');
+  await driver.pressButton('Menu');
 }
 
 export const SCENARIOS: Scenario[] = [
   { name: 'menu-remote', arrangeState: openSheet },
-  { name: 'menu-remote-small-phone', device: 'smallPhone', arrangeState: openSheet },
   { name: 'menu-remote-landscape', device: 'landscapePhone', arrangeState: openSheet },
   {
     name: 'menu-remote-unsupported',
@@ -16,7 +15,8 @@ export const SCENARIOS: Scenario[] = [
       await driver.page.evaluate(() =>
         preview.standIns.livingRoom.setFaults({ ignoredCommandPrefixes: ['MN'] }),
       );
-      await openSheet(driver);
+      await driver.openHome();
+      await driver.openRoute('/sheets/menu-remote');
       await driver.waitForText('No on-screen menu');
     },
   },

@@ -6,7 +6,7 @@ async function openNowPlaying(
   expectedText: string | RegExp = /^1:\d\d$/,
 ): Promise<void> {
   await driver.openHome();
-  await driver.openRoute('/modals/now-playing');
+  await driver.pressButton(/^Now playing/);
   await driver.waitForText(expectedText);
   await driver.page.waitForFunction(() =>
     Array.from(document.images).every((image) => image.complete),
@@ -15,7 +15,7 @@ async function openNowPlaying(
 
 export const SCENARIOS: Scenario[] = [
   { name: 'now-playing', arrangeState: openNowPlaying },
-  { name: 'now-playing-small-phone', device: 'smallPhone', arrangeState: openNowPlaying },
+  { name: 'now-playing-landscape', device: 'landscapePhone', arrangeState: openNowPlaying },
   {
     name: 'now-playing-zone-2',
     simulator: {
@@ -33,7 +33,10 @@ export const SCENARIOS: Scenario[] = [
   },
   {
     name: 'now-playing-idle',
-    simulator: { initialState: { zones: { main: { inputCode: 'MPLAY' } } } },
-    arrangeState: (driver) => openNowPlaying(driver, 'Nothing playing'),
+    arrangeState: async (driver) => {
+      await openNowPlaying(driver);
+      await driver.page.evaluate(() => preview.standIns.livingRoom.pressRemoteCommand('SIMPLAY'));
+      await driver.waitForText('Nothing playing');
+    },
   },
 ];

@@ -16,7 +16,7 @@ async function startTimer(driver: PreviewDriver): Promise<void> {
 export const SCENARIOS: Scenario[] = [
   { name: 'sleep-off', arrangeState: openSheet },
   { name: 'sleep-running', arrangeState: startTimer },
-  { name: 'sleep-small-phone', device: 'smallPhone', arrangeState: startTimer },
+  { name: 'sleep-large-text', fontScale: 2, arrangeState: startTimer },
   {
     name: 'sleep-standby',
     simulator: { initialState: { zones: { main: { power: false } } } },

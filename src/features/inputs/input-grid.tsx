@@ -7,7 +7,6 @@ import { OptionTile } from '../../components/option-tile';
 import type { Input } from '../../domain/inputs';
 
 interface InputGridProps {
-  /** Hidden inputs are not rendered. */
   inputs: readonly Input[];
   selectedCode: string | null;
   onSelect: (inputCode: string) => void;
@@ -23,18 +22,16 @@ export function InputGrid({
   return (
     <View role="radiogroup" aria-label="Inputs">
       <Grid columnCount={2}>
-        {inputs
-          .filter((input) => input.visible)
-          .map(({ code, displayName }) => (
-            <OptionTile
-              key={code}
-              label={displayName}
-              icon={getInputIcon(displayName, code)}
-              isSelected={code === selectedCode}
-              isDisabled={isDisabled}
-              onPress={() => onSelect(code)}
-            />
-          ))}
+        {inputs.map(({ code, displayName }) => (
+          <OptionTile
+            key={code}
+            label={displayName}
+            icon={getInputIcon(displayName, code)}
+            isSelected={code === selectedCode}
+            isDisabled={isDisabled}
+            onPress={() => onSelect(code)}
+          />
+        ))}
       </Grid>
     </View>
   );

@@ -30,7 +30,7 @@ function InputChoices({ zone }: { zone: ZoneId }): ReactElement {
         isCompact
         icon={Cable}
         title="No inputs to show"
-        message="Turn the receiver on, and check Inputs › Hide Sources in its setup menu."
+        message="Turn the receiver on. If the list stays empty, check Hide Sources in its setup menu."
       />
     );
   }

@@ -21,18 +21,22 @@ const COMPACT_WINDOW_HEIGHT = 700;
 const MIN_ART_SIZE = 140;
 /** The height that the art leaves for the header, the margins and any controls below it. */
 const RESERVED_HEIGHTS = { landscape: 90, compact: 340, regular: 400 };
+/** The height of the text below the art at a font scale of 1. */
+const TEXT_HEIGHT = 100;
 
 function closeScreen(): void {
   router.dismissTo('/');
 }
 
 function usePlayerLayout(): { isLandscape: boolean; isCompact: boolean; artSize: number } {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = width > height;
   const isCompact = height < COMPACT_WINDOW_HEIGHT;
   const portraitLayout = isCompact ? 'compact' : 'regular';
-  const reservedHeight = RESERVED_HEIGHTS[isLandscape ? 'landscape' : portraitLayout];
+  const reservedHeight = isLandscape
+    ? RESERVED_HEIGHTS.landscape
+    : RESERVED_HEIGHTS[portraitLayout] + TEXT_HEIGHT * (fontScale - 1);
   const columnWidth = isLandscape
     ? Math.min(width, LANDSCAPE_MAX_WIDTH) / 2
     : Math.min(width, sizes.maxContentWidth);

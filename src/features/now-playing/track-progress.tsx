@@ -52,7 +52,7 @@ export function TrackProgress(): ReactElement {
       <ProgressBar
         label="Track position"
         color="textPrimary"
-        progress={times === null ? 0 : positionSeconds / durationSeconds}
+        progress={durationSeconds === 0 ? 0 : positionSeconds / durationSeconds}
         spokenValue={
           times === null ? 'Unknown' : `${positionText} of ${formatDuration(durationSeconds)}`
         }

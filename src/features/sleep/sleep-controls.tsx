@@ -39,7 +39,7 @@ export function SleepControls({ maxMinutes, isDisabled }: SleepControlsProps): R
             key={minutes}
             role="button"
             label={String(minutes)}
-            caption="min"
+            caption="minutes"
             spokenLabel={formatSpokenMinutes(minutes)}
             isSelected={minutes === remainingMinutes}
             isDisabled={isDisabled}
@@ -60,7 +60,7 @@ export function SleepControls({ maxMinutes, isDisabled }: SleepControlsProps): R
           onChange={setChosenMinutes}
         />
       </View>
-      <View style={styles.row}>
+      <Grid columnCount={2}>
         <Button
           variant="danger"
           label="Cancel timer"
@@ -70,12 +70,11 @@ export function SleepControls({ maxMinutes, isDisabled }: SleepControlsProps): R
         />
         <Button
           label={`Start ${customMinutes} min`}
-          spokenLabel={`Start ${formatSpokenMinutes(customMinutes)}`}
           isDisabled={isDisabled}
           onPress={() => startTimer(customMinutes)}
           style={styles.button}
         />
-      </View>
+      </Grid>
     </>
   );
 }
@@ -83,5 +82,5 @@ export function SleepControls({ maxMinutes, isDisabled }: SleepControlsProps): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.gap },
   customLabel: { flexGrow: 1 },
-  button: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

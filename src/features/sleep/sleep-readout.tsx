@@ -6,7 +6,7 @@ import { formatDuration, formatSpokenMinutes } from '../../domain/duration-forma
 import { spacing } from '../../theme/metrics';
 import { useClientState, useDisplayedState } from '../runtime/use-client-state';
 import { formatMinuteOfDay } from '../settings/night-schedule-text';
-import { useIs24HourClock } from '../settings/use-limit-settings';
+import { useIs24HourClock } from '../settings/use-is-24-hour-clock';
 import { useSleepRemainingSeconds } from './use-sleep-countdown';
 
 function formatClockTime(epochMs: number, is24HourClock: boolean): string {

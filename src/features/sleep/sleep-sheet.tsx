@@ -17,13 +17,13 @@ import { SleepReadout } from './sleep-readout';
 function SleepContent(): ReactElement {
   const isConnected = useIsConnected();
   const isInStandby = useIsInStandby();
-  const isOverHttp = useIsHttpControl();
+  const isHttpControl = useIsHttpControl();
   const isProbed = useClientState(({ probeStage }) => probeStage === 'complete');
   const maxMinutes = useReceiver(({ capabilities }) => capabilities.sleepMaxMinutes);
   const hasDbScale = useReceiver(({ capabilities }) => capabilities.hasDbScale);
 
   if (isInStandby) return <StandbyStatus message="Turn the receiver on to set a timer." />;
-  if (maxMinutes === 0 && isConnected && isProbed && !isOverHttp) {
+  if (maxMinutes === 0 && isConnected && isProbed && !isHttpControl) {
     return (
       <StatusView
         isCompact
@@ -37,7 +37,7 @@ function SleepContent(): ReactElement {
   return (
     <>
       <ConnectionBanner />
-      {isOverHttp && (
+      {isHttpControl && (
         <Banner
           tone="warning"
           icon={MonitorSmartphone}
@@ -48,7 +48,7 @@ function SleepContent(): ReactElement {
       <SleepReadout />
       <SleepControls
         maxMinutes={maxMinutes || getDefaultSleepMaxMinutes(hasDbScale)}
-        isDisabled={!isConnected || isOverHttp || maxMinutes === 0}
+        isDisabled={!isConnected || isHttpControl || maxMinutes === 0}
       />
     </>
   );
