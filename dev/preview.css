@@ -41,6 +41,11 @@ div:has(> input[role='switch']:checked) > div:nth-child(2) {
   border-radius: 32px 32px 0 0 !important;
 }
 
+/* In a narrow window, it gives a full-screen modal the corners of a sheet. */
+[data-vaul-drawer] > [data-presentation='formSheet']:not([style*='height: auto']) {
+  border-radius: 0 !important;
+}
+
 /* The default backdrop is invisible on the dark theme. */
 :root {
   --expo-router-modal-overlay-background: rgb(0 0 0 / 55%);
