@@ -6,7 +6,7 @@ import type { Scenario } from '../scenario';
 async function openComparison(driver: PreviewDriver): Promise<void> {
   await driver.openHome();
   await driver.openRoute('/sound-comparison');
-  await driver.waitForText(/^Comparison$/);
+  await driver.waitForText('Blind comparison');
 }
 
 /** With a constant random value, A is Reference and B is L/R Bypass in every round. */

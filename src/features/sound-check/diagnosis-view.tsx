@@ -12,6 +12,7 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
 
+import { InlineMessage } from '../../components/inline-message';
 import { ListRow } from '../../components/list-row';
 import { ListSection } from '../../components/list-section';
 import { StatusView } from '../../components/status-view';
@@ -73,7 +74,8 @@ export function DiagnosisView({ diagnosis }: { diagnosis: Diagnosis }): ReactEle
   return (
     <>
       <StatusView isCompact {...OUTCOME_APPEARANCES[outcome]} title={title} message={message} />
-      <ListSection footer={isHttpControl ? HTTP_NOTE : undefined}>
+      {isHttpControl && <InlineMessage tone="info" message={HTTP_NOTE} />}
+      <ListSection>
         {checks.map((check) => (
           <CheckRow key={check.id} check={check} diagnosis={diagnosis} />
         ))}

@@ -13,7 +13,7 @@ interface ComparisonLayoutProps {
 }
 
 export function ComparisonLayout({
-  title = 'Comparison',
+  title = 'Blind comparison',
   footer,
   children,
 }: ComparisonLayoutProps): ReactElement {

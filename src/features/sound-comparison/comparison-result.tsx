@@ -14,6 +14,9 @@ import { spacing } from '../../theme/metrics';
 import type { CandidatePair } from './comparison-kinds';
 import type { ComparisonControls } from './use-comparison';
 
+/** The buttons share a line only in a window that is wider than a phone in portrait. */
+const MIN_BUTTON_WIDTH = 220;
+
 interface ResultProps {
   candidates: CandidatePair;
   controls: ComparisonControls;
@@ -85,7 +88,7 @@ export function ResultButtons({ candidates, controls }: ResultProps): ReactEleme
   const { leaderIndex, isClear } = getComparisonResult(controls.comparison);
   const { pendingOperation, finishComparison } = controls;
   return (
-    <>
+    <View style={styles.buttons}>
       {leaderIndex !== null && (
         <Button
           variant={isClear ? 'primary' : 'secondary'}
@@ -93,6 +96,7 @@ export function ResultButtons({ candidates, controls }: ResultProps): ReactEleme
           isLoading={pendingOperation === 'keep'}
           isDisabled={pendingOperation === 'restore'}
           onPress={() => finishComparison(candidates[leaderIndex])}
+          style={styles.button}
         />
       )}
       <Button
@@ -101,8 +105,9 @@ export function ResultButtons({ candidates, controls }: ResultProps): ReactEleme
         isLoading={pendingOperation === 'restore'}
         isDisabled={pendingOperation === 'keep'}
         onPress={() => finishComparison(null)}
+        style={styles.button}
       />
-    </>
+    </View>
   );
 }
 
@@ -111,4 +116,6 @@ const styles = StyleSheet.create({
   voteBar: { gap: spacing.sm },
   voteTexts: { flexDirection: 'row', gap: spacing.md },
   name: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  button: { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH },
 });

@@ -24,6 +24,8 @@ import { useCanCaptureSound } from '../sound/use-sound-status';
 import type { ComparisonControls } from './use-comparison';
 
 const MAX_TILE_HEIGHT = 320;
+/** Two buttons share a line on a phone in portrait, and three in a wider window. */
+const MIN_VOTE_BUTTON_WIDTH = 132;
 
 const TILE_STATUSES = {
   unheard: { icon: Play, text: 'Listen' },
@@ -120,13 +122,14 @@ export function VoteButtons({ controls }: RoundProps): ReactElement {
             style={styles.vote}
           />
         ))}
+        <Button
+          variant="text"
+          label="I can’t tell"
+          isDisabled={isDisabled}
+          onPress={() => controls.voteForLabel(null)}
+          style={styles.vote}
+        />
       </View>
-      <Button
-        variant="text"
-        label="I can’t tell"
-        isDisabled={isDisabled}
-        onPress={() => controls.voteForLabel(null)}
-      />
     </>
   );
 }
@@ -149,6 +152,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  votes: { flexDirection: 'row', gap: spacing.gap },
-  vote: { flex: 1 },
+  votes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  vote: { flexGrow: 1, flexBasis: MIN_VOTE_BUTTON_WIDTH },
 });

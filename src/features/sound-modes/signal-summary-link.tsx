@@ -43,9 +43,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     gap: spacing.xxs,
-    paddingVertical: spacing.md,
-    marginTop: -spacing.xxl - spacing.xs,
-    marginBottom: -spacing.md,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxl,
+    marginTop: -spacing.xl,
+    marginBottom: -spacing.xl,
   },
   summary: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 /** A channel code, `SEAT` for the listening position, or null for an empty cell. */
-export type LayoutCell = string | null;
+type LayoutCell = string | null;
 
 interface SpeakerLayer {
   title: string;

@@ -6,18 +6,14 @@ import { Icon } from '../../components/icon';
 import { PressableBase } from '../../components/pressable-base';
 import { useSelectableStyle } from '../../components/surface';
 import { Text } from '../../components/text';
+import { useIsNarrowWindow } from '../../components/use-is-narrow-window';
 import { CHANNEL_LABELS, CHANNELS } from '../../domain/channels';
 import { formatSignedNumber } from '../../domain/volume-format';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createSpeakerLayout, SEAT } from './speaker-layout';
 
 /** Five tiles share a row. The stepper repeats the selected one's texts at full size. */
-const TILE_TEXT_PROPS = {
-  align: 'center',
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: 1.3,
-} as const;
+const MAX_TILE_FONT_SCALE = 1.3;
 
 interface SpeakerTileProps {
   channel: string;
@@ -28,6 +24,12 @@ interface SpeakerTileProps {
 
 function SpeakerTile({ channel, trimDb, isSelected, onPress }: SpeakerTileProps): ReactElement {
   const selectableStyle = useSelectableStyle(isSelected);
+  const textProps = {
+    align: 'center',
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    maxFontSizeMultiplier: useIsNarrowWindow() ? 1 : MAX_TILE_FONT_SCALE,
+  } as const;
   const shortLabel = CHANNELS[channel]?.shortLabel;
   const trimText = formatSignedNumber(trimDb, 1);
   return (
@@ -38,15 +40,11 @@ function SpeakerTile({ channel, trimDb, isSelected, onPress }: SpeakerTileProps)
       onPress={onPress}
       style={[styles.tile, selectableStyle]}
     >
-      <Text
-        {...TILE_TEXT_PROPS}
-        variant="footnote"
-        color={isSelected ? 'accentText' : 'textSecondary'}
-      >
+      <Text {...textProps} variant="footnote" color={isSelected ? 'accentText' : 'textSecondary'}>
         {shortLabel}
       </Text>
       <Text
-        {...TILE_TEXT_PROPS}
+        {...textProps}
         variant="captionStrong"
         color={isSelected ? 'accentText' : 'textPrimary'}
         isTabular
