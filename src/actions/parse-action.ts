@@ -37,6 +37,7 @@ const FIELD_SCHEMAS: Record<Action['type'], Joi.SchemaMap> = {
   setVolume: { zone, volumeRaw: finiteNumber },
   stepVolume: { zone, deltaRaw: finiteNumber },
   setSpokenVolume: { zone, volume: finiteNumber },
+  lowerToLimit: { zone },
   setMute: { zone, isMuted: Joi.boolean() },
   toggleMute: { zone },
   selectInput: { zone, inputCode: inputCodeSchema },

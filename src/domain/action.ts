@@ -26,6 +26,8 @@ export type Action =
   | { type: 'stepVolume'; zone: ZoneId; deltaRaw: number }
   /** A negative `volume` is in dB; any other is the raw value. */
   | { type: 'setSpokenVolume'; zone: ZoneId; volume: number }
+  /** Lowers a volume that is above the limit, and keeps the zone muted if it is. */
+  | { type: 'lowerToLimit'; zone: ZoneId }
   | { type: 'setMute'; zone: ZoneId; isMuted: boolean }
   | { type: 'toggleMute'; zone: ZoneId }
   | { type: 'selectInput'; zone: ZoneId; inputCode: string }

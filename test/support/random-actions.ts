@@ -33,6 +33,7 @@ export function createActionArbitrary(sceneNames: string[]): fc.Arbitrary<Action
     },
     defineAction('setSpokenVolume', { zone, volume: fc.integer({ min: -90, max: 120 }) }),
     defineAction('setMute', { zone, isMuted: fc.boolean() }),
+    defineAction('lowerToLimit', { zone }),
     defineAction('toggleMute', { zone }),
     defineAction('togglePower', { zone }),
     defineAction('turnAllZonesOff'),

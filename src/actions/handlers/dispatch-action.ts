@@ -20,7 +20,14 @@ import {
   setChannelTrim,
   setSetting,
 } from './sound-handlers';
-import { setMute, setSpokenVolume, setVolume, stepVolume, toggleMute } from './volume-handlers';
+import {
+  lowerToLimit,
+  setMute,
+  setSpokenVolume,
+  setVolume,
+  stepVolume,
+  toggleMute,
+} from './volume-handlers';
 
 /** Changes stored data, so it runs whether or not the receiver is reachable. */
 export type LimitAction = ActionOf<'setNightMode' | 'toggleNightMode' | 'setCeilings'>;
@@ -51,6 +58,8 @@ export async function dispatchAction(
       return stepVolume(context, action.zone, action.deltaRaw);
     case 'setSpokenVolume':
       return setSpokenVolume(context, action.zone, action.volume);
+    case 'lowerToLimit':
+      return lowerToLimit(context, action.zone);
     case 'setMute':
       return setMute(context, action.zone, action.isMuted);
     case 'toggleMute':

@@ -87,6 +87,12 @@ export async function stepVolume(
   );
 }
 
+export async function lowerToLimit(context: ActionContext, zone: ZoneId): Promise<ActionResult> {
+  const result = await context.session.volumeSupervisor.enforceLimit(zone);
+  const status = result === 'unverified' ? 'unconfirmed' : 'confirmed';
+  return describeStatus(context, status, 'the volume', 'The volume is within your limit.');
+}
+
 export async function setMute(
   context: ActionContext,
   zone: ZoneId,

@@ -49,19 +49,13 @@ function WarningButton({ label, onPress }: LabeledAction): ReactElement {
 function LimitWarning(): ReactElement {
   const { colors } = useTheme();
   const executeAction = useExecuteAction();
-  const { limitRaw } = useVolumeLimit('main');
   const hasMute = useReceiver((receiver) => receiver.capabilities.hasMute);
   const isMuted = useDisplayedState((state) => state.zones.main.mute === true);
   const hasIcon = !useIsNarrowWindow();
   useAnnouncement('The volume is above your limit');
 
   const muteZone = (): void => void executeAction({ type: 'setMute', zone: 'main', isMuted: true });
-
-  /** A volume command cancels mute, and a mute discards a queued volume, so the order matters. */
-  async function lowerToLimit(): Promise<void> {
-    await executeAction({ type: 'setVolume', zone: 'main', volumeRaw: limitRaw });
-    if (isMuted) muteZone();
-  }
+  const lowerToLimit = (): void => void executeAction({ type: 'lowerToLimit', zone: 'main' });
 
   return (
     <View style={[styles.warning, { backgroundColor: colors.dangerSurface }]}>
@@ -75,7 +69,7 @@ function LimitWarning(): ReactElement {
         Above your limit
       </Text>
       {hasMute && !isMuted && <WarningButton label="Mute" onPress={muteZone} />}
-      <WarningButton label="Lower" onPress={() => void lowerToLimit()} />
+      <WarningButton label="Lower" onPress={lowerToLimit} />
     </View>
   );
 }
