@@ -5,8 +5,8 @@ interface AbortScope {
 
 /**
  * Runs `task` with a signal that aborts with `parentSignal`, after `timeoutMs` or on `abort()`.
- * The timer and the listener are removed when `task` settles. Hermes lacks `AbortSignal.any` and
- * `AbortSignal.timeout`.
+ * The timer and the listener are removed when `task` settles; the timer of
+ * `AbortSignal.timeout` cannot be cancelled.
  */
 export async function runWithTimeout<Result>(
   timeoutMs: number,

@@ -29,6 +29,13 @@ describe('with a loopback server', () => {
     expect(response).toEqual({ status: 200, body: 'POST /page text/xml; charset=utf-8 <tx/>' });
   });
 
+  test('forbids a cached reply to a GET', async () => {
+    const response = await sendRequest((request, reply) =>
+      reply.end(request.headers['cache-control']),
+    );
+    expect(response.body).toBe('no-cache');
+  });
+
   test('does not follow a redirect', async () => {
     const response = await sendRequest((_, reply) => reply.writeHead(301, { Location: '/' }).end());
     expect(response.status).toBe(301);

@@ -2,6 +2,9 @@ import type { ReceiverNetwork } from '../../domain/network';
 import { runWithTimeout } from './abort-scope';
 
 const MAX_BODY_BYTE_COUNT = 1024 * 1024;
+/** A command is a GET, which the phone's HTTP cache must never answer. */
+const GET_HEADERS = { 'Cache-Control': 'no-cache' };
+const POST_HEADERS = { 'Content-Type': 'text/xml; charset=utf-8' };
 
 interface FetchOptions {
   method: 'GET' | 'POST';
@@ -42,7 +45,7 @@ export function createHttpRequester(
       try {
         const response = await fetchFunction(url, {
           method: body === undefined ? 'GET' : 'POST',
-          headers: body === undefined ? {} : { 'Content-Type': 'text/xml; charset=utf-8' },
+          headers: body === undefined ? GET_HEADERS : POST_HEADERS,
           body,
           credentials: 'omit',
           redirect: 'manual',
