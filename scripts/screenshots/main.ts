@@ -21,6 +21,8 @@ async function main(): Promise<void> {
       const { name } = scenario;
       try {
         await runScenario(browser, server.url, scenario, async ({ page }, colorScheme) => {
+          // A browser draws a ring around a focused button; a phone does not.
+          await page.addStyleTag({ content: '* { outline: none !important }' });
           await page.screenshot({ path: path.join(outputDirectory, `${name}-${colorScheme}.png`) });
         });
         console.log(`rendered ${name}`);

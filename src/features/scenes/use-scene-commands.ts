@@ -5,10 +5,10 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { AccessibilityInfo } from 'react-native';
 
 import type { MenuItem } from '../../components/action-menu';
 import { useToast } from '../../components/toast';
+import { announceMessage } from '../../components/use-announcement';
 import type { Scene } from '../../domain/scene';
 import {
   deleteScene,
@@ -52,9 +52,7 @@ export function useSceneCommands(scene: Scene, isLast: boolean): MenuItem[] {
     const sceneIds = listScenes(store, receiverId).map((other) => other.id);
     sceneIds.splice(newIndex, 0, ...sceneIds.splice(order, 1));
     reorderScenes(store, receiverId, sceneIds);
-    AccessibilityInfo.announceForAccessibility(
-      `${scene.name} is now ${newIndex + 1} of ${sceneIds.length}.`,
-    );
+    announceMessage(`${scene.name} is now ${newIndex + 1} of ${sceneIds.length}.`);
   }
 
   function addCopy(): void {

@@ -138,7 +138,7 @@ const ANDROID_TOPICS: HelpTopics = [
         icon: AppWindow,
         title: 'App icon',
         subtitle:
-          'Touch and hold the app’s icon to see your first four scenes. Drag one out to keep it on the Home screen.',
+          'Touch and hold the app’s icon to see your first four scenes. Drag one out to keep it on the Home screen. Allow the app’s notifications to see each result.',
       },
     ],
   },
