@@ -124,6 +124,13 @@ test('replaceInputs changes only that receiver’s inputs', () => {
   expect([listInputs(store, 'den'), listInputs(store, 'loft')]).toEqual([[], SAMPLE_INPUTS]);
 });
 
+test('replaceInputs stores at most 256 inputs', () => {
+  const store = createStoreWithReceivers({});
+  const createInput = (_, index) => ({ ...SAMPLE_INPUTS[0], code: `AUX${index}` });
+  replaceInputs(store, 'den', Array.from({ length: 257 }, createInput));
+  expect(listInputs(store, 'den')).toHaveLength(256);
+});
+
 describe('findSameReceiver', () => {
   const MAC = '020000000001';
 

@@ -27,6 +27,7 @@ import {
   receiverSchema,
   soundFavoriteSchema,
 } from '../document-schemas';
+import { MAX_STORED_INPUT_COUNT, MAX_STORED_NAME_LENGTH } from '../inputs';
 import type { ReceiverEntry } from '../store-document';
 
 export const BACKUP_FORMAT = 'av-receiver-remote-backup';
@@ -41,16 +42,15 @@ export interface Backup {
   receivers: BackupReceiver[];
 }
 
-/** Above the editors' limits, because a name can also be one that a receiver reported. */
-const MAX_NAME_LENGTH = 1024;
 /** `SLP` takes three digits. */
 const MAX_SLEEP_MINUTES = 999;
-/** Far above any real unit. It bounds the quadratic search for a repeated code. */
-const MAX_INPUT_COUNT = 256;
 
-const nameSchema = Joi.string().trim().max(MAX_NAME_LENGTH);
+/** Above the editors' limits, because a name can also be one that a receiver reported. */
+const nameSchema = Joi.string().trim().max(MAX_STORED_NAME_LENGTH);
 const portSchema = Joi.number().strict().port().min(1);
 const limitSchema = volumeRawSchema.allow(null);
+/** A receiver can report a limit above the volume scale, which has no effect. */
+const receiverLimitSchema = Joi.number().strict().min(0).allow(null);
 const ignoredSchema = Joi.any().optional().strip();
 
 const hostSchema = Joi.string().custom((text: string, helpers) => {
@@ -100,13 +100,13 @@ const backupReceiverSchema = receiverSchema.append<ReceiverEntry>({
   }),
   ceilingRaw: limitSchema,
   nightCeilingRaw: limitSchema,
-  receiverLimits: Joi.object(mapZones(() => limitSchema)),
+  receiverLimits: Joi.object(mapZones(() => receiverLimitSchema)),
   zoneNames: Joi.object(mapZones(() => nameSchema.empty('').allow(null).optional().default(null))),
   lastSeenAt: ignoredSchema,
   lastKnownState: ignoredSchema,
   inputs: Joi.array()
     .items(inputSchema.keys({ code: inputCodeSchema, displayName: nameSchema }))
-    .max(MAX_INPUT_COUNT)
+    .max(MAX_STORED_INPUT_COUNT)
     .unique('code'),
   scenes: Joi.array().items(sceneEntrySchema),
   soundFavorites: Joi.array().items(backupFavoriteSchema).unique('slot'),
