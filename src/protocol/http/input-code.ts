@@ -1,3 +1,7 @@
+import { isInputCode } from '../../domain/inputs';
+
+const CODE_CHARACTERS_PATTERN = /^[A-Z0-9 ./_-]+$/;
+
 /** HTTP names whose port 23 code is not their upper-case form. */
 const INPUT_CODES = new Map([
   ['AUX', 'AUX1'],
@@ -29,13 +33,12 @@ const AUX_CODES_BY_LABEL: [RegExp, string][] = [
   [/Analog In/i, 'AUXB'],
 ];
 
-/** Null when `httpName` cannot be a code, or would read as volume, power or mute after `Z2`. */
+/** Null when `httpName` cannot be a code, or would read as another command after `Z2`. */
 export function getInputCode(httpName: string, factoryLabel = httpName): string | null {
   const auxCode =
     /^AUX/i.test(httpName) || httpName === factoryLabel
       ? AUX_CODES_BY_LABEL.find(([pattern]) => pattern.test(factoryLabel))?.[1]
       : undefined;
   const code = auxCode ?? INPUT_CODES.get(httpName) ?? httpName.toUpperCase();
-  const isValid = /^[A-Z0-9][A-Z0-9 ./-]{0,24}$/.test(code) && !/^(\d+|(MU)?(ON|OFF))$/.test(code);
-  return isValid ? code : null;
+  return CODE_CHARACTERS_PATTERN.test(code) && isInputCode(code) ? code : null;
 }

@@ -57,7 +57,7 @@ test.each(['00:00:00:00:00:00', 'REDACTED', ''])('%p is no MAC address', (MacAdd
   expect(parseFields({ MacAddress })?.macAddress).toBeNull();
 });
 
-test('a CD receiver is recognised by its name without ProductCategory', () => {
+test('a CD receiver is recognized by its name without ProductCategory', () => {
   expect(parseFields({ ModelName: 'M-CR612' })?.category).toBe('cdReceiver');
 });
 
@@ -70,7 +70,8 @@ test.each([
   ['DIGITALIN1', 'AUX:Digital In', 'DIGITALIN1'],
   ['Digital In', 'Digital In', 'AUXD'],
   ['FM', 'FM', 'TUNER'],
-])('the input %p labelled %p has the code %p', (name, label, expected) => {
+  ['PORTABLE_IN', 'Portable In', 'PORTABLE_IN'],
+])('the input %p labeled %p has the code %p', (name, label, expected) => {
   const description = parseFields({ DeviceZoneCapabilities: createZone('60', [[name, label]]) });
   expect(description?.inputCodes).toEqual([expected]);
 });

@@ -58,9 +58,12 @@ test.each([
   expect(convertReply([{ surround }])).toContain(expected);
 });
 
-test.each(['98', 'On', 'MUOFF'])('the source %p is not reported as another setting', (source) => {
-  expect(convertReply([{ zone2: { source } }])).toEqual(['PWSTANDBY']);
-});
+test.each(['98', 'On', 'MUOFF', 'SLP060', 'UP'])(
+  'the source %p is not reported as another setting',
+  (source) => {
+    expect(convertReply([{ zone2: { source } }])).toEqual(['PWSTANDBY']);
+  },
+);
 
 test('ignores the status page of a zone that the unit lacks', () => {
   const item = { Power: { value: '' }, MasterVolume: { value: '  0' } };
