@@ -13,7 +13,7 @@ import type { SoundFavoriteEntry } from './sound-favorites';
 import type { TipRecord } from './tips';
 
 // These schemas check types, not ranges: whatever the app has saved must load again, including an
-// odd value that a receiver reported. The backup adds the range checks.
+// out-of-range value that a receiver reported. The backup adds the range checks.
 
 /** Fails to compile when `Fields` gains a property that has no schema. */
 export function createObjectSchema<Fields>(

@@ -94,16 +94,16 @@ describe.each([
 });
 
 describe('startOver', () => {
-  test('archives the damaged data before anything is saved', async () => {
-    const { store, storage, persistence } = await loadStorage('damaged');
+  test('archives the corrupt data before anything is saved', async () => {
+    const { store, storage, persistence } = await loadStorage('corrupt');
     await storage.startOver();
     addReceiver(store, buildReceiver(), []);
     expect(await storage.flushChanges()).toBe(true);
-    expect(persistence.archivedContents).toEqual(['damaged']);
+    expect(persistence.archivedContents).toEqual(['corrupt']);
   });
 
   test('stays unreadable when archiving fails', async () => {
-    const { storage, persistence } = await loadStorage('damaged');
+    const { storage, persistence } = await loadStorage('corrupt');
     persistence.isSaveFailing = true;
     expect(await storage.startOver()).toBe(false);
     expect(storage.getState().status).toBe('unreadable');

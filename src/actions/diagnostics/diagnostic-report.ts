@@ -61,7 +61,7 @@ async function fetchRedactedDescription(
   };
 }
 
-/** Asks the receiver afresh, with queries only. Never rejects. */
+/** Reads the current values from the receiver, with queries only. Never rejects. */
 export async function createDiagnosticReport(
   sources: ReportSources,
   options: RunOptions = {},

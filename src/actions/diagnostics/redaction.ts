@@ -1,7 +1,7 @@
 import { findCategory } from '../../domain/profiles/model-name';
 import { isProtocolText } from './protocol-words';
 
-// Text is kept only where a rule here recognises it, so an unforeseen line discloses nothing.
+// Text is kept only where a rule here recognizes it, so an unforeseen line discloses nothing.
 
 const REMOVED_TEXT = '[removed]';
 

@@ -3,7 +3,7 @@ import type { ReceiverClient } from '../../receiver/receiver-client';
 import { createQueryResults, DIAGNOSTIC_QUERIES, type QueryResult } from './query-results';
 
 /** A reply starts within 200 ms, and the lines of a list are about 70 ms apart. */
-const QUIET_DURATION_MS = 600;
+const IDLE_TIMEOUT_MS = 600;
 /** Ends the run although the receiver never stops sending new lines. */
 const RUN_TIMEOUT_MS = 12_000;
 
@@ -23,13 +23,13 @@ export function runQueries(
   const sentQueries = new Set<string>();
   const receivedLines = new Set<string>();
   let lastEntryId = trafficLog.getState().at(-1)?.id ?? -1;
-  let quietTimer: ReturnType<typeof setTimeout> | undefined;
+  let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   return new Promise((resolve) => {
     const finishRun = (): void => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       signal?.removeEventListener('abort', finishRun);
-      clearTimeout(quietTimer);
+      clearTimeout(idleTimer);
       clearTimeout(deadlineTimer);
       resolve(createQueryResults(sentQueries, receivedLines));
     };
@@ -41,9 +41,9 @@ export function runQueries(
         else if (DIAGNOSTIC_QUERIES.includes(text)) sentQueries.add(text);
       }
       onProgress?.(sentQueries.size / DIAGNOSTIC_QUERIES.length);
-      clearTimeout(quietTimer);
+      clearTimeout(idleTimer);
       if (sentQueries.size === DIAGNOSTIC_QUERIES.length) {
-        quietTimer = setTimeout(finishRun, QUIET_DURATION_MS);
+        idleTimer = setTimeout(finishRun, IDLE_TIMEOUT_MS);
       }
     };
     const deadlineTimer = setTimeout(finishRun, RUN_TIMEOUT_MS);

@@ -6,7 +6,7 @@ import { DB_SCALE_MAX_RAW } from '../../domain/volume';
 import { ZONE_IDS } from '../../domain/zones';
 import { getInputCode } from './input-code';
 import { parseMacAddress } from './mac-address';
-import { cutElement, getRootName, getText, listChildren, parseElement, readText } from './xml';
+import { extractElement, getRootName, getText, listChildren, parseElement, readText } from './xml';
 
 const BRANDS = new Map<string, Brand>([
   ['0', 'Denon'],
@@ -45,11 +45,11 @@ function parseCount(text: string, maximum: number): number | null {
 }
 
 function isEnabled(xml: string, featureName: string): boolean {
-  return readText(cutElement(xml, featureName), 'Control') === '1';
+  return readText(extractElement(xml, featureName), 'Control') === '1';
 }
 
 function parseInputCodes(zoneXml: string): string[] {
-  const list = parseElement(cutElement(zoneXml, 'InputSource'), 'List');
+  const list = parseElement(extractElement(zoneXml, 'InputSource'), 'List');
   const codes = listChildren(list, 'Source').flatMap(
     (source) => getInputCode(getText(source, 'FuncName'), getText(source, 'DefaultName')) ?? [],
   );
@@ -62,8 +62,8 @@ function parseInputCodes(zoneXml: string): string[] {
  */
 export function parseDeviceInfo(xml: string, httpPort: number): DeviceDescription | null {
   if (getRootName(xml) !== 'Device_Info') return null;
-  const setupXml = cutElement(cutElement(xml, 'DeviceCapabilities'), 'Setup');
-  const mainZoneXml = cutElement(xml, 'DeviceZoneCapabilities');
+  const setupXml = extractElement(extractElement(xml, 'DeviceCapabilities'), 'Setup');
+  const mainZoneXml = extractElement(xml, 'DeviceZoneCapabilities');
   const modelName = readText(xml, 'ModelName');
   const modelCategory = findCategory(modelName);
   const statedCategory = CATEGORIES.get(readText(xml, 'ProductCategory'));

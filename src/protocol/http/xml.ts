@@ -10,7 +10,7 @@ export function getRootName(xml: string): string | null {
 }
 
 /** The source text of the first `name` element, or '' without one. It must not contain itself. */
-export function cutElement(xml: string, name: string): string {
+export function extractElement(xml: string, name: string): string {
   const endTag = `</${name}>`;
   const startIndex = xml.indexOf(`<${name}>`);
   const endIndex = startIndex === -1 ? -1 : xml.indexOf(endTag, startIndex);
@@ -20,7 +20,7 @@ export function cutElement(xml: string, name: string): string {
 /** Parses only the first `name` element, which costs far less than parsing the document. */
 export function parseElement(xml: string, name: string): XmlNode {
   try {
-    return getChild(new XMLParser(PARSER_OPTIONS).parse(cutElement(xml, name)), name);
+    return getChild(new XMLParser(PARSER_OPTIONS).parse(extractElement(xml, name)), name);
   } catch {
     // Malformed XML counts as an absent element.
     return undefined;
@@ -36,8 +36,11 @@ export function parseElementWithNames(
   name: string,
   descendantNames: string[],
 ): XmlNode {
-  const strayBracket = new RegExp(`<(?!/?(${[name, ...descendantNames].join('|')}) ?/?>)`, 'g');
-  return parseElement(cutElement(xml, name).replace(strayBracket, '&lt;'), name);
+  const unescapedBracketPattern = new RegExp(
+    `<(?!/?(${[name, ...descendantNames].join('|')}) ?/?>)`,
+    'g',
+  );
+  return parseElement(extractElement(xml, name).replace(unescapedBracketPattern, '&lt;'), name);
 }
 
 export function listChildren(node: XmlNode, name: string): XmlNode[] {

@@ -49,7 +49,7 @@ function fillMissingFields(status: ZoneStatus, addition: ZoneStatus): boolean {
 /** Reads all zones from `AppCommand.xml`, and what that lacks from the zones' status pages. */
 export class StatusReader {
   /** Whether a source has given a value. One that has not is skipped until a read finds none. */
-  private readonly isSourceUseful = new Map<StatusSource, boolean>();
+  private readonly hasValuesBySource = new Map<StatusSource, boolean>();
   private readonly sources: StatusSource[];
 
   constructor(
@@ -63,7 +63,7 @@ export class StatusReader {
     const status = mapZones((): ZoneStatus => ({}));
     let isForbidden = false;
     for (const source of this.sources) {
-      if (this.isSourceUseful.get(source) === false) continue;
+      if (this.hasValuesBySource.get(source) === false) continue;
       if (this.isComplete(status, source.zone)) continue;
       const response = await this.sendRequest(source.request);
       if (response === null) return { kind: 'failed' };
@@ -71,12 +71,12 @@ export class StatusReader {
       const addition = source.parseBody(response.status === 200 ? response.body : '');
       const isFilled = mapZones((zone) => fillMissingFields(status[zone], addition[zone]));
       // A 5xx status is temporary, so it says nothing about the source.
-      if (!this.isSourceUseful.has(source) && response.status < 500) {
-        this.isSourceUseful.set(source, Object.values(isFilled).includes(true));
+      if (!this.hasValuesBySource.has(source) && response.status < 500) {
+        this.hasValuesBySource.set(source, Object.values(isFilled).includes(true));
       }
     }
     if (status.main.power !== undefined) return { kind: 'status', status };
-    this.isSourceUseful.clear();
+    this.hasValuesBySource.clear();
     // A 403 for some pages is normal on HEOS units; it matters only when nothing else answers.
     return { kind: isForbidden ? 'forbidden' : 'failed' };
   }

@@ -53,7 +53,7 @@ function describePath(path: Joi.ValidationErrorItem['path']): string {
   return [fieldLabel, ...itemLabels].join(' of ');
 }
 
-function describeDamage({ details: [detail] }: Joi.ValidationError): string {
+function describeValidationError({ details: [detail] }: Joi.ValidationError): string {
   const problem =
     detail?.type === 'any.required'
       ? 'is missing'
@@ -64,7 +64,7 @@ function describeDamage({ details: [detail] }: Joi.ValidationError): string {
 }
 
 function isOversized(text: string): boolean {
-  // The first test spares encoding a huge text: a code unit takes at least one byte.
+  // The length check avoids encoding an oversized `text`: a code unit takes at least one byte.
   return (
     text.length > MAX_BACKUP_BYTE_COUNT ||
     new TextEncoder().encode(text).length > MAX_BACKUP_BYTE_COUNT
@@ -103,5 +103,5 @@ export function parseBackup(text: string): { backup: Backup } | { error: string 
     };
   }
   const result = backupSchema.validate(json);
-  return result.error ? { error: describeDamage(result.error) } : { backup: result.value };
+  return result.error ? { error: describeValidationError(result.error) } : { backup: result.value };
 }
