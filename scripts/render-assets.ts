@@ -8,7 +8,7 @@ import { launchChromium } from './browser/launch-chromium';
 interface Layer {
   /** A file of `assets/source/`, without its extension. */
   sourceName: string;
-  /** A CSS transform around the centre of the image. */
+  /** A CSS transform around the center of the image. */
   transform?: string;
 }
 
@@ -22,7 +22,7 @@ interface Asset {
 
 const ASSETS_DIRECTORY = path.join(__dirname, '..', 'assets');
 const JPEG_QUALITY = 86;
-/** The scale is open at the bottom, so the dial looks centred only when it is moved down. */
+/** The scale is open at the bottom, so the dial looks centered only when it is moved down. */
 const OPTICAL_CENTER_TRANSFORM = 'translateY(3%)';
 /** Keeps the dial within Android's safe zone, a circle of 66 dp on a layer of 108 dp. */
 const SAFE_ZONE_TRANSFORM = `scale(0.66) ${OPTICAL_CENTER_TRANSFORM}`;

@@ -42,7 +42,7 @@ export class PreviewDriver {
     await driver.recordProblems(url);
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
-    // tsx wraps the functions that `page.evaluate` serialises in its `__name` helper.
+    // tsx wraps the functions that `page.evaluate` serializes in its `__name` helper.
     await page.addInitScript('globalThis.__name = (target) => target;');
     await page.addInitScript((value) => (globalThis.previewOptions = value), {
       isPanelHidden: true,

@@ -175,7 +175,7 @@ export async function checkContract(context: TestContext): Promise<void> {
     }
   });
 
-  await context.test('the widget extension has the colours of the theme', () => {
+  await context.test('the widget extension has the colors of the theme', () => {
     const { $widgetBackground: background, $accent: accentText, ...others } = targetConfig.colors;
     for (const [name, color] of Object.entries({ background, accentText, ...others })) {
       assert.deepEqual(color, {

@@ -92,7 +92,7 @@ export async function checkIosProject(context: TestContext, directory: string): 
     );
   });
 
-  await context.test('iOS: the extension has every named colour that Swift uses', () => {
+  await context.test('iOS: the extension has every named color that Swift uses', () => {
     const assetNames = readdirSync(path.join(directory, 'targets/widgets/Assets.xcassets'));
     for (const colorName of listCapturedNames(swift, /Color\("(.+?)"\)/g)) {
       assert.ok(assetNames.includes(`${colorName}.colorset`), colorName);

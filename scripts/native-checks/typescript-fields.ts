@@ -8,7 +8,7 @@ import { PROJECT_DIRECTORY } from '../run-expo';
 /** The type of each field as TypeScript prints it, such as `WidgetState | null`, by field name. */
 export type FieldTypes = Record<string, string>;
 
-/** Returns a look-up for the interfaces that `filePaths` declare. It includes inherited fields. */
+/** Returns a lookup function for the interfaces that `filePaths` declare. It includes inherited fields. */
 export function loadInterfaces(filePaths: string[]): (interfaceName: string) => FieldTypes {
   const rootNames = filePaths.map((filePath) => path.join(PROJECT_DIRECTORY, filePath));
   const program = ts.createProgram(rootNames, { strict: true, noResolve: true, types: [] });

@@ -6,7 +6,7 @@ import { type DriverOptions, PreviewDriver } from '../browser/preview-driver';
 import { scaleText } from '../browser/scale-text';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
-/** Transitions take up to 250 ms, and a sheet slides in for longer. */
+/** Covers the longest transition, a sheet's opening. */
 const TRANSITION_MS = 600;
 
 /** One state of one screen. The screenshots and the accessibility check both use it. */
@@ -30,7 +30,7 @@ export async function loadScenarios(): Promise<Scenario[]> {
   return modules.flatMap((module) => module.SCENARIOS);
 }
 
-/** Arranges the state and calls `inspectPage` in each colour scheme. Rejects on a page problem. */
+/** Arranges the state and calls `inspectPage` in each color scheme. Rejects on a page problem. */
 export async function runScenario(
   browser: Browser,
   url: string,

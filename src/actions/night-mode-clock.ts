@@ -7,7 +7,7 @@ import { getPreferences } from '../storage/preferences';
 const MAX_CHECK_INTERVAL_MS = 60_000;
 
 /**
- * Tells the screens whether Night Mode is active. The volume limit does not depend on it: that is
+ * Publishes to the screens whether Night Mode is active. The volume limit does not depend on it: that is
  * computed from the clock at each write.
  */
 export class NightModeClock {

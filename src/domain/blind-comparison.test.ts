@@ -3,13 +3,14 @@ import {
   type Comparison,
   getComparisonResult,
   isFinished,
-  markHeard,
+  markLabelPlayed,
   startComparison,
 } from './blind-comparison';
 
 const keepOrder = () => 0;
 const swapOrder = () => 0.5;
-const hearBoth = (comparison: Comparison) => markHeard(markHeard(comparison, 'A'), 'B');
+const playBothLabels = (comparison: Comparison) =>
+  markLabelPlayed(markLabelPlayed(comparison, 'A'), 'B');
 
 test.each([
   { random: 0.49, expected: { A: 0, B: 1 } },
@@ -18,19 +19,19 @@ test.each([
   expect(startComparison(() => random).candidateIndexes).toEqual(expected);
 });
 
-test('ignores a vote when only one label was heard, however often', () => {
-  const comparison = markHeard(markHeard(startComparison(keepOrder), 'A'), 'A');
+test('ignores a vote when only one label was played, however often', () => {
+  const comparison = markLabelPlayed(markLabelPlayed(startComparison(keepOrder), 'A'), 'A');
   expect(castVote(comparison, 'A', keepOrder).votes).toEqual([]);
 });
 
 test('credits a vote to the candidate behind the label', () => {
-  expect(castVote(hearBoth(startComparison(swapOrder)), 'A', keepOrder).votes).toEqual([1]);
+  expect(castVote(playBothLabels(startComparison(swapOrder)), 'A', keepOrder).votes).toEqual([1]);
 });
 
-test('starts the next round shuffled and unheard', () => {
-  expect(castVote(hearBoth(startComparison(keepOrder)), null, swapOrder)).toEqual({
+test('starts the next round shuffled and unplayed', () => {
+  expect(castVote(playBothLabels(startComparison(keepOrder)), null, swapOrder)).toEqual({
     candidateIndexes: { A: 1, B: 0 },
-    heardLabels: [],
+    playedLabels: [],
     votes: [null],
   });
 });
@@ -38,7 +39,7 @@ test('starts the next round shuffled and unheard', () => {
 test('finishes after six rounds and takes no further vote', () => {
   let comparison = startComparison(keepOrder);
   for (let index = 0; index < 7; index += 1) {
-    comparison = castVote(hearBoth(comparison), 'A', keepOrder);
+    comparison = castVote(playBothLabels(comparison), 'A', keepOrder);
   }
   expect([isFinished(comparison), comparison.votes.length]).toEqual([true, 6]);
 });

@@ -11,7 +11,7 @@ export type RandomSource = () => number;
 
 export interface Comparison {
   candidateIndexes: Record<BlindLabel, CandidateIndex>;
-  heardLabels: BlindLabel[];
+  playedLabels: BlindLabel[];
   /** One entry per finished round; null where the listener had no preference. */
   votes: (CandidateIndex | null)[];
 }
@@ -28,15 +28,15 @@ export interface ComparisonResult {
 function startRound(votes: Comparison['votes'], getRandom: RandomSource): Comparison {
   const candidateIndexes =
     getRandom() < 0.5 ? ({ A: 0, B: 1 } as const) : ({ A: 1, B: 0 } as const);
-  return { candidateIndexes, heardLabels: [], votes };
+  return { candidateIndexes, playedLabels: [], votes };
 }
 
 export function startComparison(getRandom: RandomSource): Comparison {
   return startRound([], getRandom);
 }
 
-export function markHeard(comparison: Comparison, label: BlindLabel): Comparison {
-  return { ...comparison, heardLabels: [...new Set([...comparison.heardLabels, label])] };
+export function markLabelPlayed(comparison: Comparison, label: BlindLabel): Comparison {
+  return { ...comparison, playedLabels: [...new Set([...comparison.playedLabels, label])] };
 }
 
 export function isFinished({ votes }: Comparison): boolean {
@@ -44,7 +44,7 @@ export function isFinished({ votes }: Comparison): boolean {
 }
 
 export function canVote(comparison: Comparison): boolean {
-  return !isFinished(comparison) && comparison.heardLabels.length === BLIND_LABELS.length;
+  return !isFinished(comparison) && comparison.playedLabels.length === BLIND_LABELS.length;
 }
 
 /** Ends the round and shuffles the labels. Has no effect unless `canVote`. */

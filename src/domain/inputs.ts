@@ -18,7 +18,7 @@ export interface ReportedInputs {
 /** Valid in Zone 2 and Zone 3 only. */
 export const FOLLOW_MAIN_INPUT_CODE = 'SOURCE';
 
-/** No two codes share a name, because the name tells equally renamed inputs apart. */
+/** No two codes share a name, because the name distinguishes inputs that have the same custom name. */
 const DEFAULT_INPUT_NAMES = new Map([
   [FOLLOW_MAIN_INPUT_CODE, 'Same as main zone'],
   ['SAT/CBL', 'CBL/SAT'],

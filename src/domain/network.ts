@@ -42,7 +42,7 @@ export interface HttpResponse {
   body: string;
 }
 
-/** Everything needed to talk to a receiver. The demo receiver implements it too. */
+/** The socket and HTTP access to a receiver. The demo receiver implements it too. */
 export interface ReceiverNetwork {
   openSocket: (address: SocketAddress, handlers: SocketHandlers) => Socket;
   /** Follows no redirect. Rejects on a network error, timeout, abort or a body over 1 MiB. */

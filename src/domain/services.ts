@@ -2,7 +2,7 @@ import type { Discovery, NetworkStatus, ReceiverNetwork } from './network';
 import type { Observable, Unsubscribe } from './observable';
 import type { WidgetSnapshot } from './widget-snapshot';
 
-/** Holds the serialised store. Every method rejects on failure. */
+/** Holds the serialized store. Every method rejects on failure. */
 export interface Persistence {
   /** Resolves with null on first launch. */
   loadContent: () => Promise<string | null>;

@@ -50,7 +50,7 @@ test('does not read a file over the maximum size', async () => {
   expect(file.text).not.toHaveBeenCalled();
 });
 
-test('reports a dismissed picker as cancelled', async () => {
+test('reports a dismissed picker as canceled', async () => {
   File.pickFileAsync.mockResolvedValue({ canceled: true, result: null });
   expect(await createFileSharing().pickFile(100)).toEqual({ status: 'cancelled' });
 });

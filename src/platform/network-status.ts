@@ -29,7 +29,7 @@ async function getNetworkInfo(): Promise<NetworkInfo> {
 }
 
 /** The library repeats an unchanged state, which must not restart a connection's retry schedule. */
-function subscribe(onNetworkChange: () => void): Unsubscribe {
+function subscribeToNetworkChanges(onNetworkChange: () => void): Unsubscribe {
   let isSubscribed = true;
   let lastNetworkKey: string | null = null;
   const handleState = async ({ type, isConnected }: NetworkState): Promise<void> => {
@@ -46,5 +46,5 @@ function subscribe(onNetworkChange: () => void): Unsubscribe {
 }
 
 export function createNetworkStatus(): NetworkStatus {
-  return { getNetworkInfo, subscribe };
+  return { getNetworkInfo, subscribe: subscribeToNetworkChanges };
 }

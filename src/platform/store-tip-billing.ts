@@ -70,7 +70,7 @@ export class StoreTipBilling implements TipBilling {
 
   /**
    * The first event or rejection is the result. The resolved value is not: Android resolves a
-   * cancelled request too.
+   * canceled request too.
    */
   private awaitPurchaseResult(productId: string): Promise<TipResult> {
     this.settleRequest({ status: 'cancelled' });

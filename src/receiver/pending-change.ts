@@ -4,7 +4,7 @@ import { PRIORITY, type Priority } from './command-queue';
 const MAX_EARLIER_WRITE_COUNT = 20;
 
 /**
- * `superseded`: a newer change, a mute, power-off or a cancelled scene replaced it. `unconfirmed`:
+ * `superseded`: a newer change, a mute, power-off or a canceled scene replaced it. `unconfirmed`:
  * the receiver never reported the value. `expired`: `expiresAt` passed before the write.
  */
 export type ChangeStatus = 'confirmed' | 'superseded' | 'unconfirmed' | 'disconnected' | 'expired';

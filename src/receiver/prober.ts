@@ -93,7 +93,7 @@ export class Prober {
   queryUnansweredKeys(): void {
     const { capabilities, lastSeenAt } = this.options.getReceiver();
     if (this.options.isOverHttp()) {
-      // One status request returns everything that HTTP can tell.
+      // One status request returns every value that HTTP provides.
       this.enqueueStage(['unitPower'], 'complete');
       return;
     }

@@ -222,9 +222,9 @@ export class ReceiverClient implements Observable<ClientState> {
 
   private refreshReportedValues(keys: StateKey[]): void {
     for (const key of keys) {
-      const isUseful =
+      const shouldRefresh =
         this.stateTracker.reportedKeys.has(key) && !this.queue.hasEntry(getQuery(key));
-      if (isUseful) this.refreshValues([key]);
+      if (shouldRefresh) this.refreshValues([key]);
     }
   }
 

@@ -12,7 +12,7 @@ import { isPowerOn } from './pending-change';
 /** For this long after a group command, a reported mode is taken to be in that group. */
 const GROUP_COMMAND_EFFECT_MS = 4_000;
 
-/** Holds the confirmed state, and knows which parts of it the current connection has reported. */
+/** Holds the confirmed state, and tracks which parts of it the current connection has reported. */
 export class StateTracker {
   state: ReceiverState;
   /** Replaced on each addition, so that subscribers can compare references. */
@@ -52,7 +52,7 @@ export class StateTracker {
     if (group !== null) this.lastGroupCommand = { group, writtenAt: Date.now() };
   }
 
-  /** Adds what the confirming report cannot tell: the exact end of a timer, or the mode's group. */
+  /** Adds what the confirming report omits: the exact end of a timer, or the mode's group. */
   recordConfirmation(change: Change, writtenAt: number): void {
     if (change.kind === 'sleep') {
       this.state = this.predictChange(this.state, change, writtenAt);
@@ -70,7 +70,7 @@ export class StateTracker {
     this.reportedKeys = new Set();
   }
 
-  /** Forgets what another receiver at the same address has reported. */
+  /** Discards what another receiver at the same address has reported. */
   resetState(): void {
     this.state = createReceiverState(this.getReceiver().lastKnownState);
   }

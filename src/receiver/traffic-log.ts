@@ -28,8 +28,8 @@ export class TrafficLog implements Observable<TrafficEntry[]> {
       this.entries.push({ id: this.nextId++, loggedAt, direction, text });
     }
     // Trimming in batches keeps the cost per line constant.
-    const isOverfull = this.entries.length >= 2 * MAX_LOG_ENTRY_COUNT;
-    this.replaceEntries(isOverfull ? this.entries.slice(-MAX_LOG_ENTRY_COUNT) : this.entries);
+    const isOverCapacity = this.entries.length >= 2 * MAX_LOG_ENTRY_COUNT;
+    this.replaceEntries(isOverCapacity ? this.entries.slice(-MAX_LOG_ENTRY_COUNT) : this.entries);
   }
 
   clearEntries(): void {

@@ -70,9 +70,9 @@ export class VerificationPolicy {
 
   /** Power-on can itself change the mode and cancel mute, so those confirmations prove nothing. */
   recordConfirmation({ change, wasInEffect }: PendingChange): void {
-    const isProof =
+    const isConclusive =
       change.kind === 'mute' ? change.isMuted : ['volume', 'input'].includes(change.kind);
-    if (isProof && !wasInEffect) this.powerOnDelay.recordAcceptedCommand();
+    if (isConclusive && !wasInEffect) this.powerOnDelay.recordAcceptedCommand();
   }
 
   getConfirmationContext(pending: PendingChange): ConfirmationContext {

@@ -30,7 +30,7 @@ test('a 15-minute timer shows a Lock Screen countdown that ends with the receive
   ]);
 });
 
-test('cancelling removes the countdown from Home and the Lock Screen', async () => {
+test('canceling removes the countdown from Home and the Lock Screen', async () => {
   const { standIns } = await renderConnectedApp();
   await pressInSleepSheet('15 minutes');
   await pressInSleepSheet('Cancel timer');

@@ -12,7 +12,7 @@ async function cancelTip() {
   return app;
 }
 
-test('a cancelled purchase stores no tip', async () => {
+test('a canceled purchase stores no tip', async () => {
   const { store } = await cancelTip();
   expect(listTips(store)).toEqual([]);
 });

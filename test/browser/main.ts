@@ -1,7 +1,8 @@
+import { after } from 'node:test';
+
 import { launchChromium } from '../../scripts/browser/launch-chromium';
 import { servePreview } from '../../scripts/browser/serve-preview';
 import { loadScenarios } from '../../scripts/screenshots/scenario';
-import { after } from 'node:test';
 import { defineAccessibilityChecks } from './accessibility-checks';
 import { definePreviewChecks } from './preview-checks';
 

@@ -26,24 +26,24 @@ const SINGLE_VALUE_PATTERNS: Record<string, RegExp> = {
   'MS?': /^MS(?!QUICK|SMART)/,
 };
 
-/** Reads both survey formats: `queries` by query, and a `results` array. */
-function listSurveyEntries(survey): { query: string; lines: string[] }[] {
-  if (Array.isArray(survey.results)) {
-    return survey.results.map(({ command, responses }) => ({ query: command, lines: responses }));
+/** Reads both query log formats: `queries` by query, and a `results` array. */
+function listQueryLogEntries(queryLog): { query: string; lines: string[] }[] {
+  if (Array.isArray(queryLog.results)) {
+    return queryLog.results.map(({ command, responses }) => ({ query: command, lines: responses }));
   }
-  return Object.entries<{ lines?: string[] }>(survey.queries ?? {}).map(([query, { lines }]) => ({
+  return Object.entries<{ lines?: string[] }>(queryLog.queries ?? {}).map(([query, { lines }]) => ({
     query,
     lines: lines ?? [],
   }));
 }
 
 export function readControlRecording(unit: CaptureUnit): ControlRecording {
-  const surveys = listJsonFiles(unit, /^port23-queries.*\.json$/).map(listSurveyEntries);
+  const queryLogs = listJsonFiles(unit, /^port23-queries.*\.json$/).map(listQueryLogEntries);
   const transcripts: RecordedLine[][] = [
     ...listJsonFiles(unit, /^port23-timed.*\.json$/).map((entries) =>
       entries.map(({ t, after, line }) => ({ text: line, query: after, timeMs: t * 1000 })),
     ),
-    ...surveys.map((entries) =>
+    ...queryLogs.map((entries) =>
       entries.flatMap(({ query, lines }) => lines.map((text) => ({ text, query }))),
     ),
     ...listWireFiles(unit, /^port23.*\.txt$/).map((transcript) =>
@@ -52,7 +52,9 @@ export function readControlRecording(unit: CaptureUnit): ControlRecording {
   ];
   return {
     transcripts: transcripts.filter((lines) => lines.length > 0),
-    silentQueries: surveys.flat().flatMap(({ query, lines }) => (lines.length > 0 ? [] : [query])),
+    silentQueries: queryLogs
+      .flat()
+      .flatMap(({ query, lines }) => (lines.length > 0 ? [] : [query])),
   };
 }
 

@@ -5,7 +5,7 @@ import { findText, listElements } from './xml-text';
 export interface HttpRecording {
   /** The recorded bodies by request path, HTML error pages included. */
   bodiesByPath: Record<string, string>;
-  /** '' without a `Deviceinfo.xml`, or with an error page in its place. */
+  /** '' without a `Deviceinfo.xml`, or when that file is an error page. */
   deviceInfo: string;
   upnpDescription: string;
   statusPage: string;

@@ -106,13 +106,13 @@ function acceptConnection(
   onLine: (line: string) => void,
 ): Socket & { sendText: (text: string, delayMs: number) => void } {
   let isClosed = false;
-  const schedule = (callback: () => void, delayMs: number) =>
+  const scheduleCallback = (callback: () => void, delayMs: number) =>
     setTimeout(() => isClosed || callback(), delayMs);
-  schedule(handlers.onOpen, LATENCY_MS);
+  scheduleCallback(handlers.onOpen, LATENCY_MS);
   return {
     write: (text) => text.match(/[^\r\n]+/g)?.forEach(onLine),
     close: () => (isClosed = true),
     sendText: (text, delayMs) =>
-      schedule(() => handlers.onData(new TextEncoder().encode(text)), delayMs),
+      scheduleCallback(() => handlers.onData(new TextEncoder().encode(text)), delayMs),
   };
 }

@@ -57,9 +57,9 @@ function listInputMismatches({ inputs, optionalCodes }: StatedInputs, actual: In
     const input = actual.find((candidate) => candidate.code === code);
     if (input === undefined) return [`input ${code} is missing`];
     // The app adds a suffix to a name that two inputs share, and replaces a corrupt name.
-    const isNameKept = /^[^\0-\x1f\ufffd]+$/.test(name ?? '');
+    const isNameValid = /^[^\0-\x1f\ufffd]+$/.test(name ?? '');
     const hasSuffix = input.displayName.startsWith(`${name} (`);
-    const displayName = isNameKept && !hasSuffix ? name : undefined;
+    const displayName = isNameValid && !hasSuffix ? name : undefined;
     return listMismatches<Partial<Input>>({ displayName, visible: isVisible }, input).map(
       (mismatch) => `input ${code}: ${mismatch}`,
     );
@@ -135,8 +135,8 @@ export async function replayRecordings(recordings: Recordings): Promise<ReplayRe
     network.sendEvent(line);
     await waitForDuration(EVENT_INTERVAL_MS);
   }
-  const lastingFacts = { ...facts, isOn: undefined, volumeRaw: undefined };
-  checkRecord('events', lastingFacts, addSelectedInputs(statedInputs, lines));
+  const invariantFacts = { ...facts, isOn: undefined, volumeRaw: undefined };
+  checkRecord('events', invariantFacts, addSelectedInputs(statedInputs, lines));
   session.dispose();
   return {
     mismatches: [...stagesByMismatch].map(([text, stage]) => `${stage}: ${text}`),

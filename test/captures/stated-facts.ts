@@ -55,7 +55,7 @@ function readZoneCount(recordings: Recordings): number | undefined {
   const describedCount = Number(findText(recordings.http.deviceInfo, 'DeviceZones'));
   if (hasLine(recordings, /^Z3(ON|OFF)/)) return 3;
   if (describedCount > 0) return Math.min(describedCount, 3);
-  // A profile can know a zone that this recording does not show.
+  // A profile can list a zone that this recording does not show.
   if (getExpectedProfileId(readModelName(recordings)) !== null) return undefined;
   if (hasLine(recordings, /^Z2(ON|OFF)/)) return 2;
   return listLines(recordings).length > 0 ? 1 : undefined;

@@ -10,11 +10,11 @@ import { SimulatedReceiver } from '../../src/demo/simulated-receiver';
 import { settlePromise } from '../support/connected-runtime';
 
 const HOST_ARGUMENTS = ['--host', '127.0.0.1'];
-const scratchDirectory = mkdtempSync(path.join(tmpdir(), 'headless-'));
-afterAll(() => rmSync(scratchDirectory, { recursive: true }));
+const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'headless-'));
+afterAll(() => rmSync(temporaryDirectory, { recursive: true }));
 
 function writeScenesFile(text: string) {
-  const filePath = path.join(scratchDirectory, 'scenes.json');
+  const filePath = path.join(temporaryDirectory, 'scenes.json');
   writeFileSync(filePath, text);
   return ['--scenes', filePath];
 }
@@ -139,7 +139,7 @@ test.each([
   { args: ['--host', '192.168.1.300'], expected: '--host 192.168.1.300 is invalid' },
   { args: [...HOST_ARGUMENTS, '--port', '0'], expected: '--port is invalid' },
   { args: [...HOST_ARGUMENTS, '--ceiling', 'loud'], expected: '--ceiling is invalid' },
-  { args: [...HOST_ARGUMENTS, '--scenes', scratchDirectory], expected: 'is not readable JSON' },
+  { args: [...HOST_ARGUMENTS, '--scenes', temporaryDirectory], expected: 'is not readable JSON' },
 ])('refuses the arguments $args', ({ args, expected }) => {
   expect(() => parseOptions(args)).toThrow(expected);
 });

@@ -88,10 +88,10 @@ describe('a sound mode', () => {
 
 describe('a power-on after "All off"', () => {
   test.each([
-    { situation: 'the main zone plays', zones: {} },
-    { situation: 'the receiver is in standby', zones: { main: { power: false } } },
-    { situation: 'only Zone 2 plays', zones: { main: { power: false }, zone2: { power: true } } },
-  ])('leaves only the main zone on when $situation', async ({ zones }) => {
+    { condition: 'the main zone plays', zones: {} },
+    { condition: 'the receiver is in standby', zones: { main: { power: false } } },
+    { condition: 'only Zone 2 plays', zones: { main: { power: false }, zone2: { power: true } } },
+  ])('leaves only the main zone on when $condition', async ({ zones }) => {
     const actions = [{ type: 'pressMenuKey', key: 'up' }, ALL_OFF, createSetPower(true)];
     const outcome = await runBurst(actions, { initialState: { zones } });
     expect(outcome).toMatchObject({ power: true, isZone2On: false, failures: [] });
@@ -114,7 +114,7 @@ test('a volume that cancels a scene keeps the scene’s queued power-on', async 
   expect(outcome).toMatchObject({ power: true, volumeRaw: 20, failures: [] });
 });
 
-test('a mute at any moment of a cold scene is not cancelled by the scene', async () => {
+test('a mute at any moment of a cold scene is not canceled by the scene', async () => {
   const unmutedDelaysMs = [];
   for (let delayMs = 0; delayMs < 600; delayMs += 25) {
     const { runtime, standIns, simulator, store, receiverId } = await createConnectedRuntime();
@@ -129,7 +129,7 @@ test('a mute at any moment of a cold scene is not cancelled by the scene', async
   expect(unmutedDelaysMs).toEqual([]);
 });
 
-test('a cancelled scene’s mode is not resent after power-on', async () => {
+test('a canceled scene’s mode is not resent after power-on', async () => {
   const { runtime, simulator, store, receiverId, listCommands } =
     await createConnectedRuntime(IN_STANDBY);
   addSampleScene(store, receiverId, { inputCode: 'NET', soundMode: 'GAME', volumeRaw: 60 });

@@ -188,7 +188,7 @@ describe('while a scene is running', () => {
     expect(listCommands()).toEqual(['SIGAME1', 'MV20']);
   });
 
-  test('the user’s mute is not cancelled by its volume', async () => {
+  test('the user’s mute is not canceled by its volume', async () => {
     const { runAction, simulator } = await startSlowScene();
     await runAction(createSetMute(true));
     await jest.advanceTimersByTimeAsync(7_000);

@@ -75,7 +75,7 @@ test('the preview points out a higher limit', async () => {
   ).toBeOnTheScreen();
 });
 
-test('cancelling the preview changes nothing', async () => {
+test('canceling the preview changes nothing', async () => {
   const { store } = await previewHigherLimit();
   await pressButton('Cancel');
   expect(JSON.parse(createBackup(store)).receivers[0].ceilingRaw).toBeNull();

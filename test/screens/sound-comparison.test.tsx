@@ -27,14 +27,14 @@ async function startCurveComparison() {
   return { ...app, random, getCurve: () => app.simulator.getState().settings.multEq };
 }
 
-async function hearBoth() {
+async function playBothLabels() {
   await pressControl('button', 'A Listen', SWITCH_DURATION_MS);
   await pressControl('button', 'B Listen', SWITCH_DURATION_MS);
 }
 
 async function castVotes(labels: string) {
   for (const label of labels) {
-    await hearBoth();
+    await playBothLabels();
     await pressControl('button', `${label} is better`, 0);
   }
 }
@@ -44,7 +44,7 @@ describe('choosing', () => {
     const { listCommands } = await renderComparison();
     await pressControl('radio', 'Dirac Live');
     await pressControl('button', 'Start');
-    await hearBoth();
+    await playBothLabels();
     expect(listCommands().sort()).toEqual(['PSDIRAC 1', 'PSDIRAC 2']);
   });
 
@@ -57,7 +57,7 @@ describe('choosing', () => {
       }
     });
     await pressControl('button', 'Start');
-    await hearBoth();
+    await playBothLabels();
     expect(listCommands().sort()).toEqual(['PSBAS 51', 'PSBAS 52']);
   });
 
@@ -66,7 +66,7 @@ describe('choosing', () => {
     await pressControl('checkbox', 'Reference');
     await pressControl('checkbox', 'Flat');
     await pressControl('button', 'Start');
-    await hearBoth();
+    await playBothLabels();
     expect(listCommands().sort()).toEqual(['PSMULTEQ:BYP.LR', 'PSMULTEQ:FLAT']);
   });
 
@@ -90,7 +90,7 @@ describe('choosing', () => {
 });
 
 describe('rounds', () => {
-  test('takes a vote only after both were heard', async () => {
+  test('takes a vote only after both were played', async () => {
     await startCurveComparison();
     await pressControl('button', 'A Listen', SWITCH_DURATION_MS);
     expect(screen.getByRole('button', { name: 'A is better' })).toBeDisabled();
@@ -156,7 +156,7 @@ describe('leaving', () => {
 
   test('restores when the route is popped, as Android back does', async () => {
     const { getCurve } = await startCurveComparison();
-    await hearBoth();
+    await playBothLabels();
     act(() => router.back());
     await advanceTime(2_000);
     expect(getCurve()).toBe('FLAT');
@@ -180,7 +180,7 @@ describe('leaving', () => {
 
   test('restores the first receiver when another is selected', async () => {
     const { runtime, store, standIns, getCurve } = await startCurveComparison();
-    await hearBoth();
+    await playBothLabels();
     act(() => runtime.selectReceiver(addSimulatedReceiver(store, standIns.study)));
     await advanceTime(2_000);
     expect(getCurve()).toBe('FLAT');
@@ -188,7 +188,7 @@ describe('leaving', () => {
 
   test('restores in the background, and then closes the sockets', async () => {
     const { standIns, simulator, getCurve } = await startCurveComparison();
-    await hearBoth();
+    await playBothLabels();
     act(() => standIns.isForeground.setState(false));
     await advanceTime(2_000);
     expect([getCurve(), simulator.getOpenSocketCount()]).toEqual(['FLAT', 0]);
@@ -208,7 +208,7 @@ describe('leaving', () => {
 
   test('offers a retry when the restore after Back fails', async () => {
     const { simulator, getCurve } = await startCurveComparison();
-    await hearBoth();
+    await playBothLabels();
     simulator.setFaults({ ignoredCommandPrefixes: ['PSMULTEQ:FLAT'] });
     await pressControl('button', 'Back', FAILURE_DURATION_MS);
     expect(screen.getByText('Your sound settings weren’t restored.')).toBeOnTheScreen();

@@ -39,7 +39,7 @@ export function createTestRuntime(
   };
 }
 
-/** Advances fake timers until `promise` settles. */
+/** Advances fake timers only until `promise` settles, so that a test can inspect that moment. */
 export async function settlePromise<Value>(promise: Promise<Value>): Promise<Value> {
   let isSettled = false;
   const markSettled = () => (isSettled = true);

@@ -3,7 +3,7 @@ import type { HttpRequest, HttpResponse } from '../../src/domain/network';
 /** A body with status 200, a status with an empty body, a network error, or no answer at all. */
 export type StandInReply = string | number | 'refused' | 'silent';
 
-/** Answers each request with `getReply` after `latencyMs`, and honours its timeout and signal. */
+/** Answers each request with `getReply` after `latencyMs`, and honors its timeout and signal. */
 export function createHttpStandIn(
   getReply: (request: HttpRequest) => StandInReply,
   latencyMs = 10,

@@ -15,7 +15,6 @@ const SERVER_TIMEOUT_MS = 600_000;
 
 export interface LoopbackReceiver {
   controlPort: number;
-  heosPort: number;
   httpPort: number;
   /** Maps the receiver's ports to the ephemeral ones, whatever the host, and refuses all others. */
   network: ReceiverNetwork;
@@ -110,5 +109,5 @@ export async function startLoopbackReceiver(
     await Promise.all(closeEvents);
   };
 
-  return { controlPort, heosPort, httpPort, network, close };
+  return { controlPort, httpPort, network, close };
 }

@@ -8,17 +8,7 @@ import { encodeRequestTemplate, stampRequest } from '../../src/domain/widget-req
 import { createId, type AppStore } from '../../src/storage/app-store';
 import { addReceiver } from '../../src/storage/receivers';
 import { WidgetBridge } from '../../src/widgets/widget-bridge';
-
-const TIME_STEP_MS = 10;
-
-/** Advances the fake timers only until `promise` settles, so that a test sees that moment. */
-async function advanceUntilSettled<Value>(promise: Promise<Value>): Promise<Value> {
-  let isSettled = false;
-  const markSettled = () => (isSettled = true);
-  promise.then(markSettled, markSettled);
-  while (!isSettled) await jest.advanceTimersByTimeAsync(TIME_STEP_MS);
-  return promise;
-}
+import { settlePromise } from './connected-runtime';
 
 /** A phone with no screen mounted, on a network of simulated receivers. It needs fake timers. */
 class WidgetPhone {
@@ -45,7 +35,7 @@ class WidgetPhone {
   /** Adds a receiver as Setup does. `commands` collects every later line that is not a query. */
   async addReceiver(id: string, receiver: SimulatedReceiver) {
     const { host } = receiver.options;
-    const result = await advanceUntilSettled(testConnection(this.standIns.services, { host }));
+    const result = await settlePromise(testConnection(this.standIns.services, { host }));
     if (result.status !== 'passed') throw new Error(`testConnection returned ${result.status}`);
     await this.editStore((store) => addReceiver(store, { ...result.receiver, id }, result.inputs));
 
@@ -78,7 +68,7 @@ class WidgetPhone {
   }
 
   sendRequest(requestJson: string) {
-    return advanceUntilSettled(this.bridge.handleRequest(requestJson));
+    return settlePromise(this.bridge.handleRequest(requestJson));
   }
 
   /** Takes a `requestJson` of the snapshot. */

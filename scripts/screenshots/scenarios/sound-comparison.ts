@@ -16,7 +16,7 @@ async function startComparison(driver: PreviewDriver): Promise<void> {
   await driver.pressButton('Start');
 }
 
-async function hearBoth(driver: PreviewDriver): Promise<void> {
+async function playBothLabels(driver: PreviewDriver): Promise<void> {
   await driver.pressButton('A Listen');
   await driver.pressButton('B Listen');
   await driver.waitForText('Which sounds better?');
@@ -24,15 +24,15 @@ async function hearBoth(driver: PreviewDriver): Promise<void> {
 
 async function openRound(driver: PreviewDriver): Promise<void> {
   await startComparison(driver);
-  await hearBoth(driver);
+  await playBothLabels(driver);
   await driver.pressButton('A is better');
-  await hearBoth(driver);
+  await playBothLabels(driver);
 }
 
 async function openResult(driver: PreviewDriver, firstVotes: string[]): Promise<void> {
   await startComparison(driver);
   for (let index = 0; index < ROUND_COUNT; index += 1) {
-    await hearBoth(driver);
+    await playBothLabels(driver);
     await driver.pressButton(firstVotes[index] ?? 'A is better');
   }
 }

@@ -30,7 +30,7 @@ export function createFailure(message: string): ActionResult {
   return { isSuccess: false, message };
 }
 
-export const EXPIRED_MESSAGE = 'That took too long, so it was cancelled. Try again.';
+export const EXPIRED_MESSAGE = 'That took too long, so it was canceled. Try again.';
 
 export function describeZone({ session }: ActionContext, zone: ZoneId): string {
   return getZoneName(session.record.getReceiver(), zone);

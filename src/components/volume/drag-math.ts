@@ -99,7 +99,7 @@ export function advanceDrag(drag: VolumeDrag, deltaRaw: number, bounds: DragBoun
   const positionRaw = offsetVolume(drag.positionRaw, deltaRaw, limitRaw);
   if (positionRaw > limitRaw) return { ...drag, limitRaw };
 
-  // The volume changes only when the position reaches another step, so a tremor does not toggle it.
+  // The volume changes only when the position reaches another step, so touch jitter does not toggle it.
   const stepIndex = positionRaw / stepRaw;
   const lowerRaw = Math.floor(stepIndex + ROUNDING_TOLERANCE) * stepRaw;
   const upperRaw = Math.abs(Math.ceil(stepIndex - ROUNDING_TOLERANCE)) * stepRaw;

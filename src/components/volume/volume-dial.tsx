@@ -100,7 +100,7 @@ export function VolumeDial({ size = DIAL_VIEW_SIZE, ...props }: VolumeDialProps)
           <Knob diameter={KNOB_DIAMETER * scale}>
             <DialReadout state={state} scale={scale} />
             {state.volumeRaw !== null && (
-              <Animated.View style={[styles.rotor, rotationStyle]}>
+              <Animated.View style={[styles.rotatingLayer, rotationStyle]}>
                 <View
                   style={{
                     marginTop: INDICATOR_INSET * scale,
@@ -133,6 +133,6 @@ const styles = StyleSheet.create({
   // The face overflows the dial's bottom edge, where it must not take the neighbors' touches.
   face: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   readout: { position: 'absolute', left: 0, right: 0, alignItems: 'center' },
-  rotor: { ...StyleSheet.absoluteFill, alignItems: 'center' },
+  rotatingLayer: { ...StyleSheet.absoluteFill, alignItems: 'center' },
   disabled: { opacity: opacities.disabled },
 });

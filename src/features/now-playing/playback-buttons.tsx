@@ -51,6 +51,6 @@ export function PlaybackButton({
 /** Offers Stop where the source cannot pause. */
 export function PlayPauseButton(props: ButtonProps): ReactElement {
   const isPlaying = useSelectedState(useSession().heos, (state) => state.playState === 'play');
-  const haltCommand = isLiveRadio(props.media) ? 'stop' : 'pause';
-  return <PlaybackButton {...props} command={isPlaying ? haltCommand : 'play'} />;
+  const pauseOrStopCommand = isLiveRadio(props.media) ? 'stop' : 'pause';
+  return <PlaybackButton {...props} command={isPlaying ? pauseOrStopCommand : 'play'} />;
 }

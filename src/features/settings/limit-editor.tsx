@@ -27,7 +27,7 @@ export function LimitEditor({
 
   function saveChanges(): void {
     onSave();
-    guard.closeWithoutAsking();
+    guard.closeWithoutConfirmation();
   }
 
   return (

@@ -71,8 +71,8 @@ async function runTest(
     const storedReceiver = findSameReceiver(runtime.store, result.receiver);
     return { ...result, storedName: storedReceiver?.name ?? null };
   }
-  const isUnexplained = result.status === 'unreachable' && !signal.aborted;
-  const networkProblem = isUnexplained ? await findNetworkProblem(services) : null;
+  const isCauseUnknown = result.status === 'unreachable' && !signal.aborted;
+  const networkProblem = isCauseUnknown ? await findNetworkProblem(services) : null;
   return { status: 'failed', cause: networkProblem ?? result.status };
 }
 

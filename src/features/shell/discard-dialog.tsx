@@ -16,7 +16,7 @@ export function DiscardDialog({
 }: DiscardDialogProps): ReactElement {
   return (
     <ConfirmDialog
-      isVisible={guard.isAsking}
+      isVisible={guard.isConfirming}
       title={title}
       message={message}
       confirmLabel="Discard"

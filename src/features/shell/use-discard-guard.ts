@@ -3,11 +3,11 @@ import { type NavigationAction, usePreventRemove } from 'expo-router/react-navig
 import { useRef, useState } from 'react';
 
 export interface DiscardGuard {
-  isAsking: boolean;
+  isConfirming: boolean;
   confirmDiscard: () => void;
   cancelDiscard: () => void;
   /** Goes back without the question, for use after a save or a deletion. */
-  closeWithoutAsking: () => void;
+  closeWithoutConfirmation: () => void;
 }
 
 /** While `hasChanges`, holds every navigation that would remove the screen until it is confirmed. */
@@ -23,13 +23,13 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   });
 
   return {
-    isAsking: heldAction !== null,
+    isConfirming: heldAction !== null,
     confirmDiscard: () => {
       setHeldAction(null);
       if (heldAction !== null) navigation.dispatch(heldAction);
     },
     cancelDiscard: () => setHeldAction(null),
-    closeWithoutAsking: () => {
+    closeWithoutConfirmation: () => {
       if (isClosingRef.current) return;
       isClosingRef.current = true;
       router.back();

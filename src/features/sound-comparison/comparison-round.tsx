@@ -28,10 +28,10 @@ const MAX_TILE_HEIGHT = 320;
 const MIN_VOTE_BUTTON_WIDTH = 132;
 
 const TILE_STATUSES = {
-  unheard: { icon: Play, text: 'Listen' },
+  unplayed: { icon: Play, text: 'Listen' },
   switching: { icon: null, text: 'Switching' },
   playing: { icon: AudioLines, text: 'Playing' },
-  heard: { icon: Check, text: 'Heard' },
+  played: { icon: Check, text: 'Heard' },
 };
 
 function getTileStatus(
@@ -40,7 +40,7 @@ function getTileStatus(
 ): keyof typeof TILE_STATUSES {
   if (controls.pendingOperation === label) return 'switching';
   if (controls.playingLabel === label) return 'playing';
-  return controls.comparison.heardLabels.includes(label) ? 'heard' : 'unheard';
+  return controls.comparison.playedLabels.includes(label) ? 'played' : 'unplayed';
 }
 
 interface RoundProps {
@@ -105,12 +105,12 @@ export function ComparisonRound({ controls }: RoundProps): ReactElement {
 }
 
 export function VoteButtons({ controls }: RoundProps): ReactElement {
-  const hasHeardBoth = canVote(controls.comparison);
-  const isDisabled = !hasHeardBoth || controls.pendingOperation !== null;
+  const areBothLabelsPlayed = canVote(controls.comparison);
+  const isDisabled = !areBothLabelsPlayed || controls.pendingOperation !== null;
   return (
     <>
       <Text variant="bodyStrong" align="center">
-        {hasHeardBoth ? 'Which sounds better?' : 'Listen to both, then vote'}
+        {areBothLabelsPlayed ? 'Which sounds better?' : 'Listen to both, then vote'}
       </Text>
       <View style={styles.votes}>
         {BLIND_LABELS.map((label) => (

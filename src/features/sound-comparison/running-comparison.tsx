@@ -75,7 +75,7 @@ export function RunningComparison({ candidates }: { candidates: CandidatePair })
     <>
       <ComparisonStage candidates={candidates} controls={controls} />
       <ConfirmDialog
-        isVisible={guard.isAsking}
+        isVisible={guard.isConfirming}
         title="Stop the comparison?"
         message="Your votes are discarded, and your settings come back."
         confirmLabel="Stop"

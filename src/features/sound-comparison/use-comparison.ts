@@ -6,7 +6,7 @@ import {
   type BlindLabel,
   castVote,
   type Comparison,
-  markHeard,
+  markLabelPlayed,
   startComparison,
 } from '../../domain/blind-comparison';
 import { useRuntime, useServices, useSession } from '../runtime/runtime-context';
@@ -91,7 +91,7 @@ export function useComparison(candidates: CandidatePair, onFinish: () => void): 
     runOperation(label, switchSound, `Couldn’t switch to ${label}.`, () => {
       haptics.playStep();
       setPlayingLabel(label);
-      setComparison((current) => markHeard(current, label));
+      setComparison((current) => markLabelPlayed(current, label));
     });
   }
 

@@ -58,7 +58,7 @@ export function SoundFavorites(): ReactElement {
     texts: { title: string; message?: string; initialValue: string },
     onSubmit: (name: string) => void,
   ): ReactElement {
-    const isNameTaken = (name: string): boolean =>
+    const isDuplicateName = (name: string): boolean =>
       favorites.some((other) => other.slot !== slot && getNameKey(other.name) === getNameKey(name));
     return (
       <PromptDialog
@@ -66,7 +66,7 @@ export function SoundFavorites(): ReactElement {
         isVisible
         label="Name"
         maxLength={MAX_FAVORITE_NAME_LENGTH}
-        getError={(name) => (isNameTaken(name) ? 'Another favorite has this name.' : undefined)}
+        getError={(name) => (isDuplicateName(name) ? 'Another favorite has this name.' : undefined)}
         onSubmit={(name) => {
           onSubmit(name);
           closeDialog();

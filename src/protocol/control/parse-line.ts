@@ -102,7 +102,7 @@ const PREFIX_PARSERS: PrefixParser[] = [
   ]),
 ];
 
-/** Never throws: an unrecognised or malformed line is `unknown`. */
+/** Never throws: an unrecognized or malformed line is `unknown`. */
 export function parseLine(rawLine: string): ControlMessage {
   const line = rawLine.trim();
   const entry = PREFIX_PARSERS.find(([prefix]) => line.startsWith(prefix));

@@ -55,13 +55,13 @@ export function SceneForm({ storedSceneId, initialFields }: SceneFormProps): Rea
   // Fixed before the save, so that a double tap on Save stores one scene.
   const [sceneId] = useState(() => storedSceneId ?? createId());
   const [fields, setFields] = useState(initialFields);
-  const [hasTriedToSave, setHasTriedToSave] = useState(false);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
   const guard = useDiscardGuard(!isEqual(fields, initialFields));
 
   const isNew = storedSceneId === undefined;
   const validation = validateScene(fields, environment);
   const allErrors = 'errors' in validation ? validation.errors : {};
-  const errors = hasTriedToSave ? allErrors : omitEmptyFieldErrors(allErrors, fields);
+  const errors = hasSubmitted ? allErrors : omitEmptyFieldErrors(allErrors, fields);
   const nameKey = getNameKey(fields.name);
   const isNameShared = scenes.some(
     ({ id, name }) => id !== sceneId && getNameKey(name) === nameKey,
@@ -71,13 +71,13 @@ export function SceneForm({ storedSceneId, initialFields }: SceneFormProps): Rea
 
   function saveScene(): void {
     if ('errors' in validation) {
-      setHasTriedToSave(true);
+      setHasSubmitted(true);
       scrollRef.current?.scrollTo({ y: 0 });
       return;
     }
     if (isNew) addScene(record.store, record.id, validation.fields, sceneId);
     else updateScene(record.store, sceneId, validation.fields);
-    guard.closeWithoutAsking();
+    guard.closeWithoutConfirmation();
   }
 
   const header = (
@@ -136,7 +136,7 @@ export function SceneForm({ storedSceneId, initialFields }: SceneFormProps): Rea
           label="Delete scene"
           onPress={() => {
             deleteWithUndo(sceneId);
-            guard.closeWithoutAsking();
+            guard.closeWithoutConfirmation();
           }}
           style={styles.deleteButton}
         />
