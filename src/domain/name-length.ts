@@ -12,5 +12,6 @@ export function isNameWithinLength(name: string, maxCharacterCount: number): boo
 }
 
 export function truncateName(name: string, maxCharacterCount: number): string {
-  return [...splitGraphemes(name)].slice(0, maxCharacterCount).join('').trimEnd();
+  const boundedName = name.slice(0, maxCharacterCount * MAX_CODE_UNITS_PER_CHARACTER);
+  return [...splitGraphemes(boundedName)].slice(0, maxCharacterCount).join('').trimEnd();
 }

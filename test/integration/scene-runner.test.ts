@@ -214,6 +214,13 @@ describe('while a scene is running', () => {
     expect([(await sceneResult).isSuccess, listCommands().includes('MV60')]).toEqual([true, false]);
   });
 
+  test('a suspension of over 30 s ends it, so that no step runs late', async () => {
+    const { sceneResult, listCommands } = await startSlowScene();
+    jest.setSystemTime(Date.now() + 30_000);
+    await jest.advanceTimersByTimeAsync(7_000);
+    expect([(await sceneResult).isSuccess, listCommands()]).toEqual([false, ['SIGAME1']]);
+  });
+
   test('a lost connection ends it, and the reconnect does not resume it', async () => {
     const { simulator, sceneResult, listCommands } = await startSlowScene();
     simulator.closeConnections();

@@ -41,7 +41,7 @@ test('a lower limit gives no warning', () => {
 });
 
 test.each([
-  [{ isVolumeGuardOn: true }, {}, ['The volume guard turns off.']],
+  [{ isVolumeGuardOn: true }, {}, ['Volume Guard turns off.']],
   [{ isNightModeOn: true }, {}, ['Night Mode turns off.']],
   [{ isNightModeOn: true }, SCHEDULED, ['Night Mode turns off.']],
   [

@@ -70,6 +70,6 @@ export function listLimitWarnings(plan: ImportPlan, nowMs: number): string[] {
   return [
     ...plan.receivers.flatMap((receiver) => listCeilingWarnings(receiver, stored.volumeUnit)),
     ...listNightModeWarnings(stored, merged, nowMs),
-    ...(isGuardSwitchedOff ? ['The volume guard turns off.'] : []),
+    ...(isGuardSwitchedOff ? ['Volume Guard turns off.'] : []),
   ];
 }
