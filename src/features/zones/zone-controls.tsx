@@ -31,14 +31,14 @@ function InputChip({ zone, name }: ZoneProps): ReactElement {
   const inputs = useInputs();
   const inputCode = useDisplayedState((state) => state.zones[zone].inputCode);
   const inputName = inputCode === null ? 'Choose' : getInputName(inputs, inputCode);
-  const icon =
-    inputCode === FOLLOW_MAIN_INPUT_CODE ? Link2 : getInputIcon(inputName, inputCode ?? '');
-  const hasIcon = !useIsNarrowWindow();
+  const isFollowingMain = inputCode === FOLLOW_MAIN_INPUT_CODE;
+  const icon = isFollowingMain ? Link2 : getInputIcon(inputName, inputCode ?? '');
+  const isNarrow = useIsNarrowWindow();
   return (
     <Chip
-      label={inputName}
+      label={isFollowingMain && isNarrow ? 'Same as main' : inputName}
       spokenLabel={`${name} input, ${inputName}`}
-      icon={hasIcon ? icon : undefined}
+      icon={isNarrow ? undefined : icon}
       iconColor="accentText"
       trailingIcon={ChevronDown}
       isDisabled={!useIsConnected()}
