@@ -4,6 +4,7 @@ import { CONTROL_PORT, type ReceiverNetwork } from '../domain/network';
 import { waitForState } from '../domain/observable';
 import { createReceiver, MAX_RECEIVER_NAME_LENGTH, type Receiver } from '../domain/receiver';
 import type { ClientState } from '../receiver/client-state';
+import { runWithTimeout } from '../receiver/http/abort-scope';
 import { fetchFriendlyName } from '../receiver/http/fetch-inputs';
 import type { TransportKind } from '../receiver/transport';
 import { createAppStore, createId } from '../storage/app-store';
@@ -65,10 +66,9 @@ async function readReceiverName(
   const { host, httpPort, modelCode, name: placeholderName } = session.record.getReceiver();
   let name = session.client.getState().confirmed.friendlyName;
   if (!name && httpPort !== null) {
-    const abortController = new AbortController();
-    const timer = setTimeout(() => abortController.abort(), timeoutMs);
-    name = await fetchFriendlyName(network, { host, httpPort }, abortController.signal);
-    clearTimeout(timer);
+    name = await runWithTimeout(timeoutMs, undefined, ({ signal }) =>
+      fetchFriendlyName(network, { host, httpPort }, signal),
+    );
   }
   return name?.trim() || modelCode || placeholderName;
 }
