@@ -42,7 +42,7 @@ export function formatXml(content: object | string): string {
 }
 
 /** Resolves with the result of `promise` after running every fake timer. */
-export async function settlePromise<Result>(promise: Promise<Result>) {
+export async function settleAfterAllTimers<Result>(promise: Promise<Result>) {
   await jest.runAllTimersAsync();
   return promise;
 }

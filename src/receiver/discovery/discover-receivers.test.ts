@@ -1,4 +1,8 @@
-import { createHttpStandIn, formatXml, settlePromise } from '../../../test/support/http-stand-in';
+import {
+  createHttpStandIn,
+  formatXml,
+  settleAfterAllTimers,
+} from '../../../test/support/http-stand-in';
 import { discoverReceivers, findReceiverByMac } from './discover-receivers';
 
 const HOST = '192.168.7.20';
@@ -78,7 +82,7 @@ describe('mDNS', () => {
       records: [HEOS_RECORD],
       macAddresses,
     });
-    await settlePromise(completion);
+    await settleAfterAllTimers(completion);
     expect(listRequestedHosts()).toEqual([HOST]);
   });
 
@@ -87,7 +91,7 @@ describe('mDNS', () => {
       records: [RAOP_RECORD],
       controlReply: 'PWSTANDBY\r',
     });
-    await settlePromise(completion);
+    await settleAfterAllTimers(completion);
     expect(receivers).toEqual([
       {
         host: HOST,
@@ -101,7 +105,7 @@ describe('mDNS', () => {
 
   test.each(['PWON\r', 'login: '])('closes port 23 after the reply %p', async (controlReply) => {
     const { completion, services } = startDiscovery({ records: [RAOP_RECORD], controlReply });
-    await settlePromise(completion);
+    await settleAfterAllTimers(completion);
     expect(services.closeSocket).toHaveBeenCalledTimes(1);
   });
 
@@ -109,7 +113,7 @@ describe('mDNS', () => {
     'omits a device whose port 23 reply is %p',
     async (controlReply) => {
       const { completion, receivers } = startDiscovery({ records: [HEOS_RECORD], controlReply });
-      await settlePromise(completion);
+      await settleAfterAllTimers(completion);
       expect(receivers).toEqual([]);
     },
   );
@@ -125,13 +129,13 @@ describe('subnet probe', () => {
   test('reaches the last host when mDNS found only a speaker', async () => {
     const macAddresses = { [OTHER_HOST]: MAC_ADDRESS };
     const { completion, receivers } = startDiscovery({ records: [HEOS_RECORD], macAddresses });
-    await settlePromise(completion);
+    await settleAfterAllTimers(completion);
     expect(receivers).toMatchObject([{ host: OTHER_HOST, name: 'Cinema' }]);
   });
 
   test('asks the 253 other hosts of the /24', async () => {
     const { completion, listRequestedHosts } = startDiscovery({ ipAddress: '10.1.2.3' });
-    await settlePromise(completion);
+    await settleAfterAllTimers(completion);
     expect(listRequestedHosts()).toHaveLength(253);
     expect(listRequestedHosts()).not.toContain('10.1.2.3');
   });
@@ -146,7 +150,7 @@ describe('subnet probe', () => {
     'does not run for the phone address %p',
     async (ipAddress) => {
       const { completion, services } = startDiscovery({ ipAddress });
-      await settlePromise(completion);
+      await settleAfterAllTimers(completion);
       expect(services.requests).toEqual([]);
     },
   );
@@ -177,10 +181,10 @@ describe('findReceiverByMac', () => {
 
   test('probes the subnet when mDNS found only another receiver', async () => {
     const host = findHost({ [HOST]: OTHER_MAC_ADDRESS, [OTHER_HOST]: MAC_ADDRESS });
-    expect(await settlePromise(host)).toBe(OTHER_HOST);
+    expect(await settleAfterAllTimers(host)).toBe(OTHER_HOST);
   });
 
   test('resolves with null when no receiver matches', async () => {
-    expect(await settlePromise(findHost({ [HOST]: OTHER_MAC_ADDRESS }))).toBeNull();
+    expect(await settleAfterAllTimers(findHost({ [HOST]: OTHER_MAC_ADDRESS }))).toBeNull();
   });
 });

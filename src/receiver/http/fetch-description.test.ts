@@ -1,4 +1,8 @@
-import { createHttpStandIn, formatXml, settlePromise } from '../../../test/support/http-stand-in';
+import {
+  createHttpStandIn,
+  formatXml,
+  settleAfterAllTimers,
+} from '../../../test/support/http-stand-in';
 import { fetchDescription } from './fetch-description';
 
 const DEVICE_INFO = formatXml({ Device_Info: { ModelName: 'AVR-X1' } });
@@ -18,7 +22,7 @@ test.each([8080, 80])('finds Deviceinfo.xml on port %p', async (port) => {
     { [`${port}/goform/Deviceinfo.xml`]: DEVICE_INFO },
     { defaultReply: 403 },
   );
-  expect(await settlePromise(result)).toMatchObject({ httpPort: port, modelCode: 'AVR-X1' });
+  expect(await settleAfterAllTimers(result)).toMatchObject({ httpPort: port, modelCode: 'AVR-X1' });
 });
 
 test('aborts the other port as soon as one answers', async () => {
@@ -34,14 +38,17 @@ test.each(['60006/upnp/desc/aios_device/aios_device.xml', '8080/description.xml'
   'falls back to the UPnP description at %p',
   async (location) => {
     const { result } = startFetch({ [location]: UPNP_DESCRIPTION });
-    expect(await settlePromise(result)).toMatchObject({ httpPort: null, modelCode: 'AVR-X2' });
+    expect(await settleAfterAllTimers(result)).toMatchObject({
+      httpPort: null,
+      modelCode: 'AVR-X2',
+    });
   },
 );
 
 test('finds the port of a unit without Deviceinfo.xml through its status page', async () => {
   const replies = { '80/goform/formMainZone_MainZoneXmlStatus.xml': STATUS_PAGE };
   const { result } = startFetch(replies, { defaultReply: '<html></html>' });
-  expect(await settlePromise(result)).toMatchObject({ httpPort: 80, modelCode: null });
+  expect(await settleAfterAllTimers(result)).toMatchObject({ httpPort: 80, modelCode: null });
 });
 
 test.each([
@@ -51,12 +58,12 @@ test.each([
 ])('a status page with $fields gives the category $expected', async ({ fields, expected }) => {
   const page = formatXml({ item: { Power: { value: 'OFF' }, ...fields } });
   const { result } = startFetch({ '80/goform/formMainZone_MainZoneXmlStatus.xml': page });
-  expect(await settlePromise(result)).toMatchObject({ category: expected });
+  expect(await settleAfterAllTimers(result)).toMatchObject({ category: expected });
 });
 
 test('resolves with null for another web server', async () => {
   const { result } = startFetch({}, { defaultReply: '<html></html>' });
-  expect(await settlePromise(result)).toBeNull();
+  expect(await settleAfterAllTimers(result)).toBeNull();
 });
 
 test('the fallback requests share the timeout', async () => {

@@ -1,4 +1,8 @@
-import { createHttpStandIn, formatXml, settlePromise } from '../../../test/support/http-stand-in';
+import {
+  createHttpStandIn,
+  formatXml,
+  settleAfterAllTimers,
+} from '../../../test/support/http-stand-in';
 import { fetchFriendlyName, fetchInputs } from './fetch-inputs';
 
 const ADDRESS = { host: '192.0.2.10', httpPort: 80 };
@@ -22,7 +26,7 @@ test.each([
     'AppCommand.xml': AUX2_REPLY,
     'Deviceinfo.xml': { Device_Info: { DeviceZoneCapabilities: { InputSource } } },
   });
-  expect((await settlePromise(fetchInputs(network, ADDRESS)))?.names).toEqual(expected);
+  expect((await settleAfterAllTimers(fetchInputs(network, ADDRESS)))?.names).toEqual(expected);
 });
 
 test("without AppCommand, takes the status page's inputs and the zone page's visibility", async () => {
@@ -35,14 +39,14 @@ test("without AppCommand, takes the status page's inputs and the zone page's vis
       item: { InputFuncList: { value: ['DVD', 'CD'] }, SourceDelete: { value: ['USE', 'DEL'] } },
     },
   });
-  expect(await settlePromise(fetchInputs(network, ADDRESS))).toEqual({
+  expect(await settleAfterAllTimers(fetchInputs(network, ADDRESS))).toEqual({
     names: { CD: 'Discs', TV: 'Telly' },
     visibility: { CD: false, TV: true },
   });
 });
 
 test('resolves with null when nothing answers', async () => {
-  expect(await settlePromise(fetchInputs(createNetwork({}), ADDRESS))).toBeNull();
+  expect(await settleAfterAllTimers(fetchInputs(createNetwork({}), ADDRESS))).toBeNull();
 });
 
 test("reads the friendly name from the zone's page when AppCommand has none", async () => {
@@ -50,5 +54,5 @@ test("reads the friendly name from the zone's page when AppCommand has none", as
     'AppCommand.xml': { rx: '' },
     'formMainZone_MainZoneXml.xml': { item: { FriendlyName: { value: 'Lounge' } } },
   });
-  expect(await settlePromise(fetchFriendlyName(network, ADDRESS))).toBe('Lounge');
+  expect(await settleAfterAllTimers(fetchFriendlyName(network, ADDRESS))).toBe('Lounge');
 });

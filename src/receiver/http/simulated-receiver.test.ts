@@ -1,4 +1,4 @@
-import { settlePromise } from '../../../test/support/http-stand-in';
+import { settleAfterAllTimers } from '../../../test/support/http-stand-in';
 import { MODELS } from '../../demo/models';
 import { SimulatedReceiver } from '../../demo/simulated-receiver';
 import { fetchDescription } from './fetch-description';
@@ -12,7 +12,9 @@ beforeEach(() => jest.useFakeTimers());
 describe.each(Object.keys(MODELS))('the simulated %s over HTTP', (modelId) => {
   async function describeReceiver() {
     const receiver = new SimulatedReceiver({ model: MODELS[modelId] });
-    const description = await settlePromise(fetchDescription(receiver, host, { timeoutMs: 1000 }));
+    const description = await settleAfterAllTimers(
+      fetchDescription(receiver, host, { timeoutMs: 1000 }),
+    );
     return { receiver, description, address: { host, httpPort: description.httpPort } };
   }
 
@@ -23,12 +25,12 @@ describe.each(Object.keys(MODELS))('the simulated %s over HTTP', (modelId) => {
 
   test('gives its name', async () => {
     const { receiver, address } = await describeReceiver();
-    expect(await settlePromise(fetchFriendlyName(receiver, address))).toBe('Living Room');
+    expect(await settleAfterAllTimers(fetchFriendlyName(receiver, address))).toBe('Living Room');
   });
 
   test('lists its inputs by port 23 code', async () => {
     const { receiver, address } = await describeReceiver();
-    const inputs = await settlePromise(fetchInputs(receiver, address));
+    const inputs = await settleAfterAllTimers(fetchInputs(receiver, address));
     const expectedCodes = receiver.getState().inputs.map(({ code }) => code);
     expect(Object.keys(inputs.names).sort()).toEqual(expectedCodes.sort());
   });
